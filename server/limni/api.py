@@ -1,0 +1,52 @@
+"""flask-smorest, configured for the API's error shape and for named enums in OpenAPI."""
+
+from http import HTTPStatus
+from typing import Any
+
+from apispec.ext.marshmallow.openapi import OpenAPIConverter
+from flask import Flask
+from flask_smorest import Api, Blueprint
+from marshmallow import fields
+from webargs.flaskparser import FlaskParser
+
+from limni.schemas import ApiErrorSchema
+
+
+class ArgumentsParser(FlaskParser):
+    DEFAULT_VALIDATION_STATUS = HTTPStatus.BAD_REQUEST.value
+
+
+class ApiBlueprint(Blueprint):
+    """A blueprint whose routes appear in the OpenAPI file and answer 400 to invalid arguments."""
+
+    ARGUMENTS_PARSER = ArgumentsParser()
+
+
+class LimniApi(Api):
+    ERROR_SCHEMA = ApiErrorSchema
+
+
+def reference_named_enum(
+    converter: OpenAPIConverter, field: fields.Field[Any], ret: dict[str, Any]
+) -> dict[str, Any]:
+    """Replace an inline enum in `ret` with a reference, so that clients get one type per enum."""
+    if not isinstance(field, fields.Enum):
+        return {}
+    name = field.enum.__name__
+    if name not in converter.spec.components.schemas:
+        values = [member.value for member in field.enum]
+        converter.spec.components.schema(name, {"type": "string", "enum": values})
+    reference = {"$ref": f"#/components/schemas/{name}"}
+    ret.clear()
+    return {"anyOf": [reference, {"type": "null"}]} if field.allow_none else reference
+
+
+def create_api(app: Flask) -> Api:
+    api = LimniApi(
+        app, spec_kwargs={"title": "Limni API", "version": "1.0.0", "openapi_version": "3.1.0"}
+    )
+    assert api.ma_plugin.converter is not None
+    api.ma_plugin.converter.add_attribute_function(reference_named_enum)
+    api.spec.components.security_scheme("bearerAuth", {"type": "http", "scheme": "bearer"})
+    app.extensions["api"] = api
+    return api

@@ -1,0 +1,75 @@
+"""The application factory."""
+
+import logging
+from pathlib import Path
+
+from flask import Flask
+from flask_compress import Compress
+from flask_cors import CORS
+from flask_migrate import Migrate
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from limni.api import create_api
+from limni.config import Settings, load_settings
+from limni.errors import register_error_handlers
+from limni.extensions import db, jwt, limiter, mail
+from limni.health import blueprint as health_blueprint
+from limni.readings.commands import gauges_cli
+from limni.task_queue import create_celery
+
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+# Views that accept uploads raise `request.max_content_length` for their own request.
+MAX_REQUEST_BYTES = 1024 * 1024
+
+
+def create_app(settings: Settings | None = None) -> Flask:
+    """Build the application from `settings`, which default to the environment's."""
+    settings = settings or load_settings()
+    app = Flask("limni", static_folder=None)
+    configure_logging(app)
+    apply_settings(app, settings)
+    register_extensions(app, settings)
+    register_routes(app)
+    register_commands(app)
+    register_error_handlers(app)
+    return app
+
+
+def configure_logging(app: Flask) -> None:
+    app.logger.setLevel(logging.INFO)
+    # httpx logs each URL at INFO, and a routing URL holds a user's position.
+    logging.getLogger("httpx").setLevel(logging.WARNING)
+
+
+def apply_settings(app: Flask, settings: Settings) -> None:
+    app.extensions["settings"] = settings
+    # Flask and its extensions read SECRET_KEY, MAIL_* and RATELIMIT_STORAGE_URI from the config.
+    app.config.update({name.upper(): value for name, value in settings})
+    app.config.update(
+        SQLALCHEMY_DATABASE_URI=settings.database_url,
+        MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES,
+        COMPRESS_ALGORITHM="gzip",
+    )
+    if proxy_count := settings.trusted_proxy_count:
+        vars(app)["wsgi_app"] = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=1)
+
+
+def register_extensions(app: Flask, settings: Settings) -> None:
+    db.init_app(app)
+    jwt.init_app(app)
+    limiter.init_app(app)
+    mail.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    Compress(app)
+    create_celery(app, settings.celery_broker_url)
+    if settings.cors_origins:
+        CORS(app, origins=settings.cors_origins, expose_headers=["ETag", "Date", "Retry-After"])
+
+
+def register_routes(app: Flask) -> None:
+    api = create_api(app)
+    api.register_blueprint(health_blueprint)
+
+
+def register_commands(app: Flask) -> None:
+    app.cli.add_command(gauges_cli)

@@ -1,0 +1,1 @@
+"""Change tracking by database triggers, for the response cache and for live updates."""

@@ -1,0 +1,37 @@
+"""Entry point of `celery -A limni.worker worker` and `celery -A limni.worker beat`."""
+
+from datetime import timedelta
+from typing import Any
+
+from celery import Celery
+from flask.logging import default_handler
+
+from limni.app import create_app
+
+# Keys are task names, which Celery derives from the module and the function.
+TASK_INTERVALS: dict[str, timedelta] = {
+    "limni.readings.tasks.delete_expired_readings": timedelta(hours=6),
+}
+
+
+def build_schedule_entry(task_name: str, interval: timedelta) -> dict[str, Any]:
+    # A message expires when the next one is due, so a worker outage leaves no backlog.
+    return {
+        "task": task_name,
+        "schedule": interval,
+        "options": {"expires": interval.total_seconds()},
+    }
+
+
+flask_app = create_app()
+# Celery installs a root log handler, so Flask's own would print each record twice.
+flask_app.logger.removeHandler(default_handler)
+
+celery: Celery = flask_app.extensions["celery"]
+celery.conf.update(
+    imports=sorted({task_name.rpartition(".")[0] for task_name in TASK_INTERVALS}),
+    beat_schedule={
+        task_name: build_schedule_entry(task_name, interval)
+        for task_name, interval in TASK_INTERVALS.items()
+    },
+)

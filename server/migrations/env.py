@@ -1,0 +1,20 @@
+"""Alembic environment. `flask db` runs it inside an application context."""
+
+from importlib import import_module
+from pathlib import Path
+
+from alembic import context
+from flask import current_app
+
+from limni.extensions import db
+
+# Autogeneration compares the database with the models, so each one has to be imported.
+for models_path in Path(current_app.root_path).glob("*/models.py"):
+    import_module(f"limni.{models_path.parent.name}.models")
+
+with db.engine.connect() as connection:
+    context.configure(
+        connection=connection, target_metadata=db.metadata, compare_server_default=True
+    )
+    with context.begin_transaction():
+        context.run_migrations()
