@@ -1,14 +1,17 @@
 """flask-smorest, configured for the API's error shape and for named enums in OpenAPI."""
 
+from collections.abc import Callable
 from http import HTTPStatus
 from typing import Any
 
 from apispec.ext.marshmallow.openapi import OpenAPIConverter
-from flask import Flask
+from flask import Flask, Response
 from flask_smorest import Api, Blueprint
-from marshmallow import fields
+from marshmallow import Schema, fields
 from webargs.flaskparser import FlaskParser
 
+from limni.changes.models import Resource
+from limni.changes.response_cache import ExpiryQuery, View, cache_view
 from limni.schemas import ApiErrorSchema
 
 
@@ -20,6 +23,22 @@ class ApiBlueprint(Blueprint):
     """A blueprint whose routes appear in the OpenAPI file and answer 400 to invalid arguments."""
 
     ARGUMENTS_PARSER = ArgumentsParser()
+
+    def cached_response(
+        self, schema: Schema, resource: Resource | None, find_expiry: ExpiryQuery | None = None
+    ) -> Callable[[View], Callable[[], Response]]:
+        """Like `response`, for a public view with no parameters: cached, with an ETag and 304.
+
+        The response is rebuilt after a change to `resource`, and from the time that
+        `find_expiry` returns. `resource` is None for a view that reads only settings.
+        """
+
+        def decorate_view(view: View) -> Callable[[], Response]:
+            view = self.response(200, schema)(view)
+            view = self.alt_response(304, description="If-None-Match is the current ETag.")(view)
+            return cache_view(view, resource, find_expiry)
+
+        return decorate_view
 
 
 class LimniApi(Api):

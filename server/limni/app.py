@@ -9,13 +9,24 @@ from flask_cors import CORS
 from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from limni.alerts.routes import blueprint as alerts_blueprint
 from limni.api import create_api
+from limni.changes.live_updates import register_live_updates
+from limni.changes.response_cache import register_response_cache
 from limni.config import Settings, load_settings
 from limni.errors import register_error_handlers
 from limni.extensions import db, jwt, limiter, mail
 from limni.health import blueprint as health_blueprint
+from limni.ingestion.commands import readings_cli
+from limni.media.routes import blueprint as media_blueprint
+from limni.organisations.routes import blueprint as organisations_blueprint
 from limni.readings.commands import gauges_cli
+from limni.readings.routes import blueprint as readings_blueprint
+from limni.routing.routes import blueprint as routing_blueprint
+from limni.sites.routes import blueprint as sites_blueprint
 from limni.task_queue import create_celery
+from limni.weather.routes import blueprint as weather_blueprint
+from limni.webcams.routes import blueprint as webcams_blueprint
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 # Views that accept uploads raise `request.max_content_length` for their own request.
@@ -62,14 +73,25 @@ def register_extensions(app: Flask, settings: Settings) -> None:
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     Compress(app)
     create_celery(app, settings.celery_broker_url)
+    register_response_cache(app, settings.database_url)
+    register_live_updates(app, settings)
     if settings.cors_origins:
         CORS(app, origins=settings.cors_origins, expose_headers=["ETag", "Date", "Retry-After"])
 
 
 def register_routes(app: Flask) -> None:
     api = create_api(app)
+    api.register_blueprint(weather_blueprint)
+    api.register_blueprint(webcams_blueprint)
+    api.register_blueprint(routing_blueprint)
     api.register_blueprint(health_blueprint)
+    app.register_blueprint(media_blueprint)
+    api.register_blueprint(sites_blueprint)
+    api.register_blueprint(readings_blueprint)
+    api.register_blueprint(alerts_blueprint)
+    api.register_blueprint(organisations_blueprint)
 
 
 def register_commands(app: Flask) -> None:
     app.cli.add_command(gauges_cli)
+    app.cli.add_command(readings_cli)

@@ -19,6 +19,12 @@ class CamelCaseSchema(Schema):
 class UtcDateTime(fields.AwareDateTime):
     """Loads an ISO 8601 time that has an offset; dumps whole seconds in UTC, with a Z suffix."""
 
+    def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> datetime:
+        try:
+            return super()._deserialize(value, attr, data, **kwargs).astimezone(UTC)
+        except OverflowError as error:
+            raise self.make_error("invalid", input=value, obj_type=self.OBJ_TYPE) from error
+
     def _serialize(
         self, value: datetime | None, attr: str | None, obj: Any, **kwargs: Any
     ) -> str | None:

@@ -7,9 +7,14 @@ from celery import Celery
 from flask.logging import default_handler
 
 from limni.app import create_app
+from limni.ingestion.tasks import PULL_INTERVAL
 
 # Keys are task names, which Celery derives from the module and the function.
 TASK_INTERVALS: dict[str, timedelta] = {
+    "limni.ingestion.tasks.pull_flood_service": PULL_INTERVAL,
+    "limni.ingestion.tasks.enqueue_feed_pulls": PULL_INTERVAL,
+    "limni.webcams.tasks.capture_webcams": timedelta(minutes=5),
+    "limni.media.tasks.delete_unreferenced_images": timedelta(hours=1),
     "limni.readings.tasks.delete_expired_readings": timedelta(hours=6),
 }
 

@@ -45,6 +45,7 @@ def migrated_app(database_url):
     yield app
     with app.app_context():
         db.engine.dispose()
+    app.extensions["response_cache"].revision_reader.engine.dispose()
 
 
 @pytest.fixture
@@ -53,6 +54,7 @@ def app(migrated_app, database_url, tmp_path):
     migrated_app.extensions["settings"] = build_settings(
         database_url=database_url, media_directory=tmp_path / "media"
     )
+    migrated_app.extensions["response_cache"].entries.clear()
     migrated_app.extensions["celery"].set_current()
     with migrated_app.app_context():
         yield migrated_app

@@ -464,7 +464,7 @@ def upgrade() -> None:
         postgresql.ExcludeConstraint(
             (sa.literal_column("int4range(threshold_id, threshold_id, '[]')"), "="),
             (sa.literal_column("numrange(min::numeric, max::numeric)"), "&&"),
-            deferrable="True",
+            deferrable=True,
             initially="DEFERRED",
             using="gist",
             name="ex_bands_no_overlap",

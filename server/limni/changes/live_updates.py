@@ -1,0 +1,64 @@
+"""Forwards PostgreSQL's change notifications to the Socket.IO clients of this process."""
+
+import logging
+from collections.abc import Iterator
+from typing import Any
+
+import psycopg
+from flask import Flask
+from flask_socketio import SocketIO
+
+from limni.changes.models import CHANGE_CHANNEL, Resource
+from limni.config import Settings
+from limni.extensions import CONNECT_ARGUMENTS, db
+
+logger = logging.getLogger(__name__)
+
+RECONNECT_DELAY_SECONDS = 1
+# Clients send nothing but the protocol's own packets.
+MAX_MESSAGE_BYTES = 1024
+
+
+def register_live_updates(app: Flask, settings: Settings) -> None:
+    allowed_origins = [settings.public_url, *settings.cors_origins]
+
+    def is_origin_allowed(origin: str | None, environ: dict[str, Any]) -> bool:
+        # React Native sends the origin of the URL that it connects to, or no origin.
+        host = environ.get("HTTP_HOST")
+        return origin in (None, f"http://{host}", f"https://{host}", *allowed_origins)
+
+    options: dict[str, Any] = {
+        "async_mode": "gevent",
+        "transports": ["websocket"],
+        "cors_allowed_origins": is_origin_allowed,
+        "max_http_buffer_size": MAX_MESSAGE_BYTES,
+    }
+    SocketIO(app, **options)
+
+
+def listen_for_changes(conninfo: str) -> Iterator[str]:
+    """Yield the resource of each committed change, until the connection fails."""
+    with psycopg.connect(conninfo, autocommit=True, **CONNECT_ARGUMENTS) as connection:
+        connection.execute(f"LISTEN {CHANGE_CHANNEL}")
+        # Notifications sent before LISTEN are lost, so any resource may have changed.
+        yield from Resource
+        for notification in connection.notifies():
+            yield notification.payload
+
+
+def forward_changes(socketio: SocketIO, conninfo: str) -> None:
+    while True:
+        try:
+            for resource in listen_for_changes(conninfo):
+                socketio.emit("changed", {"resource": resource})
+        except psycopg.Error as error:
+            logger.error("Live updates lost the database and will reconnect: %s", error)
+        socketio.sleep(RECONNECT_DELAY_SECONDS)
+
+
+def start_change_listener(app: Flask) -> None:
+    """Start this process's one LISTEN task. Call it after the fork."""
+    with app.app_context():
+        conninfo = db.engine.url.set(drivername="postgresql").render_as_string(hide_password=False)
+    socketio: SocketIO = app.extensions["socketio"]
+    socketio.start_background_task(forward_changes, socketio, conninfo)
