@@ -36,3 +36,5 @@ class GaugePull(Base):
         ForeignKey("gauges.id", ondelete="CASCADE"), primary_key=True
     )
     pulled_at: Mapped[datetime]
+    # The station code and measures that were requested. Editing either causes a new backfill.
+    request_key: Mapped[str]
