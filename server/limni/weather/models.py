@@ -1,4 +1,5 @@
 import uuid
+from datetime import datetime
 from enum import StrEnum
 from typing import Any
 
@@ -39,3 +40,15 @@ class WeatherSnapshot(Base):
     wind_kmh: Mapped[float | None]
     precip_mm: Mapped[float | None]
     daily: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, server_default="[]")
+
+
+class WeatherRefresh(Base):
+    """The last call to the weather upstream for a site, whatever its outcome."""
+
+    __tablename__ = "weather_refreshes"
+
+    site_id: Mapped[uuid.UUID] = mapped_column(
+        ForeignKey("sites.id", ondelete="CASCADE"), primary_key=True
+    )
+    started_at: Mapped[datetime]
+    finished_at: Mapped[datetime | None]
