@@ -2,6 +2,7 @@
 
 import csv
 import io
+import math
 from collections.abc import Iterator
 from functools import partial
 from itertools import islice
@@ -14,19 +15,21 @@ from limni.ingestion.parsing.columns import is_header_row
 from limni.ingestion.parsing.sheet import NumberedRow, Sheet
 
 DELIMITERS = ";\t,"
-# What Excel writes for "CSV UTF-8", "CSV" and "Unicode text".
-ENCODINGS = ["utf_8", "cp1252", "utf_16"]
+# What Excel writes for "CSV UTF-8", "Unicode text" and "CSV".
+ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 
 
 def read_csv_sheets(content: bytes) -> list[Sheet]:
     """Return one sheet, split on the delimiter that yields a header row; none if none does."""
-    match = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=1.0).best()
-    if match is None:
+    # The library's scores suit prose, not digits, so ENCODINGS ranks the valid decodings instead.
+    matches = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=math.inf)
+    encoding = min((match.encoding for match in matches), key=ENCODINGS.index, default=None)
+    if encoding is None:
         raise ReadingsFileError(
             "The file is neither CSV nor XLSX. Save it in one of these formats."
         )
     for delimiter in DELIMITERS:
-        iter_rows = partial(_iter_rows, content, match.encoding, delimiter)
+        iter_rows = partial(_iter_rows, content, encoding, delimiter)
         first_rows = islice(iter_rows(strict=False), MAX_PREAMBLE_ROW_COUNT)
         if any(is_header_row(cells) for _, cells in first_rows):
             return [Sheet("CSV", partial(iter_rows, strict=True), delimiter)]
