@@ -5,18 +5,26 @@ from http import HTTPStatus
 from typing import Any
 
 from apispec.ext.marshmallow.openapi import OpenAPIConverter
-from flask import Flask, Response
+from flask import Flask, Request, Response
 from flask_smorest import Api, Blueprint
 from marshmallow import Schema, fields
 from webargs.flaskparser import FlaskParser
 
 from limni.changes.models import Resource
 from limni.changes.response_cache import ExpiryQuery, View, cache_view
+from limni.errors import ApiError, ErrorCode
 from limni.schemas import ApiErrorSchema
 
 
 class ArgumentsParser(FlaskParser):
     DEFAULT_VALIDATION_STATUS = HTTPStatus.BAD_REQUEST.value
+
+    def load_json(self, req: Request, schema: Schema) -> Any:
+        try:
+            return super().load_json(req, schema)
+        except (RecursionError, ValueError) as error:
+            # webargs does not handle the errors that `json` raises at its depth and digit limits.
+            raise ApiError(ErrorCode.INVALID_REQUEST, "Invalid JSON body.") from error
 
 
 class ApiBlueprint(Blueprint):

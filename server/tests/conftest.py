@@ -5,7 +5,7 @@ from flask.testing import FlaskClient, FlaskCliRunner
 from limni import create_app
 from limni.extensions import db, limiter
 from tests.databases import create_temporary_database
-from tests.factories import build_settings
+from tests.settings import build_settings
 
 
 class IsolatedClient(FlaskClient):

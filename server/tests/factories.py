@@ -6,7 +6,6 @@ from werkzeug.security import generate_password_hash
 
 from limni.accounts.models import User
 from limni.alerts.models import Alert, AlertType
-from limni.config import Settings
 from limni.database import get_current_time
 from limni.extensions import db
 from limni.organisations.models import Editor, Organisation, OrganisationKind
@@ -15,29 +14,8 @@ from limni.sites.models import ActivityCode, Band, BandRating, Site, SiteKind, T
 from limni.webcams.models import Webcam
 
 EDITOR_PASSWORD = "test-editor-password"
-REQUIRED_SETTINGS = {
-    "database_url": "postgresql:///limni_unused",
-    "secret_key": "test-secret-key-of-at-least-32-bytes",
-    "public_url": "http://localhost",
-    "celery_broker_url": "memory://",
-    "media_directory": "media",
-    "mail_server": "127.0.0.1",
-    "mail_default_sender": "limni@example.org",
-}
 
 sequence = count(1)
-
-
-class IsolatedSettings(Settings):
-    """Settings that ignore the environment of the test run."""
-
-    @classmethod
-    def settings_customise_sources(cls, settings_cls, init_settings, **other_sources):
-        return (init_settings,)
-
-
-def build_settings(**overrides):
-    return IsolatedSettings(**REQUIRED_SETTINGS | overrides)
 
 
 def save_row(row):

@@ -1,0 +1,55 @@
+"""Runs the API in gunicorn, with the production configuration, on a free loopback port."""
+
+import os
+import socket
+import subprocess
+import sys
+from collections.abc import Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass
+from pathlib import Path
+
+import httpx
+
+from limni.config import Settings
+from tests.settings import REQUIRED_SETTINGS
+
+SERVER_DIRECTORY = Path(__file__).parent.parent
+STARTUP_TIMEOUT_SECONDS = 90
+
+
+@dataclass(frozen=True)
+class RunningServer:
+    url: str
+    process_id: int
+
+
+def build_environment(**overrides: str) -> dict[str, str]:
+    """Return the process environment, with the test settings in place of any of its own."""
+    inherited = {
+        name: value
+        for name, value in os.environ.items()
+        if name.lower() not in Settings.model_fields
+    }
+    settings = REQUIRED_SETTINGS | overrides
+    return inherited | {name.upper(): value for name, value in settings.items()}
+
+
+@contextmanager
+def run_gunicorn(environment: dict[str, str], *arguments: str) -> Iterator[RunningServer]:
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        url = f"http://127.0.0.1:{listener.getsockname()[1]}"
+        options = ["--bind", f"fd://{listener.fileno()}", "--log-level", "warning"]
+        process = subprocess.Popen(
+            [sys.executable, "-m", "gunicorn", *options, *arguments],
+            cwd=SERVER_DIRECTORY,
+            env=environment,
+            pass_fds=[listener.fileno()],
+        )
+    with process:
+        try:
+            # The socket is already listening, so this request waits for the first worker.
+            httpx.get(f"{url}/health", timeout=STARTUP_TIMEOUT_SECONDS, trust_env=False)
+            yield RunningServer(url, process.pid)
+        finally:
+            process.terminate()
