@@ -1,4 +1,6 @@
-from marshmallow import fields
+from typing import Any
+
+from marshmallow import fields, pre_dump
 
 from limni.schemas import CamelCaseSchema, UtcDateTime
 from limni.weather.models import WeatherCondition
@@ -16,6 +18,11 @@ class DailyForecastSchema(CamelCaseSchema):
     max_c = fields.Float(required=True, allow_none=True)
     condition = fields.Enum(WeatherCondition, by_value=True, required=True)
     precip_mm = fields.Float(required=True, allow_none=True)
+
+    @pre_dump
+    def parse_condition(self, forecast: dict[str, Any], **_options: object) -> dict[str, Any]:
+        # The JSONB column returns the condition as a plain string.
+        return forecast | {"condition": WeatherCondition(forecast["condition"])}
 
 
 class WeatherSnapshotSchema(CamelCaseSchema):
