@@ -9,6 +9,7 @@ from flask_cors import CORS
 from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from limni.admin.registration import register_admin
 from limni.alerts.routes import blueprint as alerts_blueprint
 from limni.api import create_api
 from limni.changes.live_updates import register_live_updates
@@ -41,6 +42,7 @@ def create_app(settings: Settings | None = None) -> Flask:
     apply_settings(app, settings)
     register_extensions(app, settings)
     register_routes(app)
+    register_admin(app)
     register_commands(app)
     register_error_handlers(app)
     return app
