@@ -1,0 +1,33 @@
+export const conditions = {
+  rating: {
+    GOOD: 'Good',
+    CAUTION: 'Caution',
+    NOT_PRACTICABLE: 'Not practicable',
+    UNKNOWN: 'Unknown',
+  },
+  reason: {
+    ALERT: 'Alert in force',
+    NO_RECENT_DATA: 'No recent data',
+    NO_THRESHOLD: 'No ranges set',
+    NO_MATCHING_BAND: 'Outside known ranges',
+    ALERTS_UNAVAILABLE: 'Alerts not checked',
+  },
+  activity: {
+    CANOE_KAYAK: 'Canoe-kayak',
+    FISHING: 'River fishing',
+    LAUNCH_RAMP: 'Launch ramps',
+    RAFTING: 'Rafting',
+    NAVIGATION: 'Navigation',
+  },
+  siteKind: { lake: 'Lake', river: 'River' },
+  measure: { LEVEL: 'Level', FLOW: 'Flow' },
+  unit: { LEVEL: 'm', FLOW: 'm³/s' },
+  source: { OPERATOR: 'Operator', PARTNER: 'Partner', FLOOD_SERVICE: 'Flood service' },
+  trend: { RISING: 'Rising', STEADY: 'Steady', FALLING: 'Falling' },
+  activitySelector: 'Activity',
+  activityNotOffered: '{{activity}}: not offered here',
+  comingSoon: 'coming soon',
+  risingFast: 'Rising fast',
+  stale: 'stale',
+  noReading: 'No reading',
+};

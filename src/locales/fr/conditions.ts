@@ -1,0 +1,33 @@
+export const conditions = {
+  rating: {
+    GOOD: 'Favorable',
+    CAUTION: 'Prudence',
+    NOT_PRACTICABLE: 'Impraticable',
+    UNKNOWN: 'Inconnu',
+  },
+  reason: {
+    ALERT: 'Alerte en cours',
+    NO_RECENT_DATA: 'Pas de mesure récente',
+    NO_THRESHOLD: 'Plages non définies',
+    NO_MATCHING_BAND: 'Hors des plages connues',
+    ALERTS_UNAVAILABLE: 'Alertes non vérifiées',
+  },
+  activity: {
+    CANOE_KAYAK: 'Canoë-kayak',
+    FISHING: 'Pêche en rivière',
+    LAUNCH_RAMP: 'Mises à l’eau',
+    RAFTING: 'Rafting',
+    NAVIGATION: 'Navigation',
+  },
+  siteKind: { lake: 'Lac', river: 'Rivière' },
+  measure: { LEVEL: 'Niveau', FLOW: 'Débit' },
+  unit: { LEVEL: 'm', FLOW: 'm³/s' },
+  source: { OPERATOR: 'Exploitant', PARTNER: 'Partenaire', FLOOD_SERVICE: 'Vigicrues' },
+  trend: { RISING: 'En hausse', STEADY: 'Stable', FALLING: 'En baisse' },
+  activitySelector: 'Activité',
+  activityNotOffered: '{{activity}} : pas sur ce site',
+  comingSoon: 'bientôt',
+  risingFast: 'Montée rapide',
+  stale: 'ancienne',
+  noReading: 'Aucune mesure',
+};

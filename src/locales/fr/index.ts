@@ -1,0 +1,14 @@
+import type { en } from '../en';
+import { alerts } from './alerts';
+import { common, connection, time } from './common';
+import { conditions } from './conditions';
+import { disclaimer } from './disclaimer';
+
+export const fr: typeof en = {
+  alerts,
+  common,
+  conditions,
+  connection,
+  disclaimer,
+  time,
+};

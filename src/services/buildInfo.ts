@@ -1,0 +1,4 @@
+export interface BuildInfo {
+  appVersion: string;
+  disclaimerVersion: number;
+}

@@ -1,0 +1,12 @@
+import { addNetworkStateListener } from 'expo-network';
+
+import type { NetworkService } from '../network';
+
+export const nativeNetwork: NetworkService = {
+  subscribe(listener) {
+    const subscription = addNetworkStateListener(({ isConnected }) =>
+      listener(isConnected !== false),
+    );
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,21 @@
+import { createHttpClient } from '@/api/httpClient';
+import { createLaunchApi, type LaunchApi } from '@/api/launchApi';
+import { createLiveUpdates, type LiveUpdates } from '@/api/liveUpdates';
+
+/** The services that call Limni's API. */
+export interface ServerServices {
+  /** Has no trailing slash. */
+  apiUrl: string;
+  launchApi: LaunchApi;
+  liveUpdates: LiveUpdates;
+}
+
+export function createServerServices(configuredUrl: string): ServerServices {
+  const apiUrl = configuredUrl.replace(/\/$/, '');
+  const httpClient = createHttpClient(apiUrl);
+  return {
+    apiUrl,
+    launchApi: createLaunchApi(httpClient),
+    liveUpdates: createLiveUpdates(apiUrl),
+  };
+}

@@ -1,0 +1,13 @@
+import type { AppearanceService } from './appearance';
+import type { BuildInfo } from './buildInfo';
+import type { LinkService } from './links';
+import type { NetworkService } from './network';
+import type { ServerServices } from './serverServices';
+
+/** Everything outside the JavaScript runtime that the app uses. The entry point supplies it. */
+export interface Services extends ServerServices {
+  appearance: AppearanceService;
+  buildInfo: BuildInfo;
+  links: LinkService;
+  network: NetworkService;
+}

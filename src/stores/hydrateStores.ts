@@ -1,0 +1,18 @@
+import { updateClock, useClockSampleStore } from './clockStore';
+import { useFavouritesStore } from './favouritesStore';
+import { launchStores } from './launchStores';
+import { useSettingsStore } from './settingsStore';
+
+const PERSISTED_STORES = [
+  ...Object.values(launchStores),
+  useClockSampleStore,
+  useFavouritesStore,
+  useSettingsStore,
+];
+
+/** Loads every persisted store that is not loaded yet. Call it before reading or writing one. */
+export async function hydrateStores(): Promise<void> {
+  const pendingStores = PERSISTED_STORES.filter((store) => !store.persist.hasHydrated());
+  await Promise.all(pendingStores.map((store) => store.persist.rehydrate()));
+  updateClock();
+}
