@@ -1,0 +1,35 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet, View } from 'react-native';
+
+import { RecoveryScreen } from '@/components/screens/recovery/RecoveryScreen';
+import { SnackbarHost } from '@/components/toast/SnackbarHost';
+import { useServices } from '@/context/ServicesContext';
+import { usePalette } from '@/context/ThemeContext';
+import { useIsForeground } from '@/hooks/useIsForeground';
+import { startForegroundSync } from '@/sync/startForegroundSync';
+
+import { NavigationRoot } from './NavigationRoot';
+
+export function AppContent(): ReactElement {
+  const services = useServices();
+  const palette = usePalette();
+  const isForeground = useIsForeground();
+
+  useEffect(() => {
+    if (isForeground) return startForegroundSync(services);
+  }, [isForeground, services]);
+
+  return (
+    <View style={[styles.root, { backgroundColor: palette.background }]}>
+      <StatusBar style={palette.scheme === 'dark' ? 'light' : 'dark'} />
+      <ErrorBoundary FallbackComponent={RecoveryScreen}>
+        <NavigationRoot />
+      </ErrorBoundary>
+      <SnackbarHost />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

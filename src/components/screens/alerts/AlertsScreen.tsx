@@ -1,0 +1,81 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet } from 'react-native';
+
+import { ChipScroller } from '@/components/buttons/ChipScroller';
+import { ChoiceChip } from '@/components/buttons/ChoiceChip';
+import { Screen } from '@/components/layout/Screen';
+import { DataAge } from '@/components/states/DataAge';
+import { PullToRefresh } from '@/components/states/PullToRefresh';
+import { AppText } from '@/components/text/AppText';
+import { SPACING } from '@/constants/layout';
+import { listActiveAlerts, listUpcomingAlerts } from '@/domain/alerts';
+import { useLaunchItems } from '@/hooks/useLaunchData';
+import { useManualRefresh } from '@/hooks/useManualRefresh';
+import { useNow } from '@/hooks/useNow';
+import { useFavouriteSiteIds } from '@/stores/favouritesStore';
+
+import { AlertListItem } from './AlertListItem';
+import { AlertsEmptyState } from './AlertsEmptyState';
+
+export function AlertsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  const allAlerts = useLaunchItems('alerts');
+  const favouriteSiteIds = useFavouriteSiteIds();
+  const { isRefreshing, refreshData } = useManualRefresh();
+  const [isFavouritesOnly, setIsFavouritesOnly] = useState(false);
+
+  const alerts = isFavouritesOnly
+    ? allAlerts.filter(({ siteIds }) => siteIds.some((id) => favouriteSiteIds.includes(id)))
+    : allAlerts;
+  const activeAlerts = listActiveAlerts(alerts, now);
+  const sections = [
+    { key: 'active', title: null, data: activeAlerts },
+    { key: 'upcoming', title: t('alerts.upcoming'), data: listUpcomingAlerts(alerts, now) },
+  ].filter(({ data }) => data.length > 0);
+
+  return (
+    <Screen title={t('alerts.title')} subtitle={<DataAge />}>
+      <ChipScroller label={t('alerts.filterLabel')}>
+        <ChoiceChip
+          label={t('alerts.filterAll')}
+          selected={!isFavouritesOnly}
+          onPress={() => setIsFavouritesOnly(false)}
+        />
+        <ChoiceChip
+          label={t('alerts.filterFavourites')}
+          icon="star-outline"
+          selected={isFavouritesOnly}
+          onPress={() => setIsFavouritesOnly(true)}
+        />
+      </ChipScroller>
+      <SectionList
+        sections={sections}
+        stickySectionHeadersEnabled={false}
+        contentContainerStyle={styles.list}
+        refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={refreshData} />}
+        ListHeaderComponent={
+          activeAlerts.length === 0 ? (
+            <AlertsEmptyState isFavouritesOnly={isFavouritesOnly} />
+          ) : null
+        }
+        ListHeaderComponentStyle={sections.length === 0 && styles.fullHeight}
+        renderSectionHeader={({ section: { title } }) =>
+          title === null ? null : (
+            <AppText variant="subheading" role="heading" style={styles.sectionTitle}>
+              {title}
+            </AppText>
+          )
+        }
+        renderItem={({ item }) => <AlertListItem alert={item} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  fullHeight: { flexGrow: 1 },
+  sectionTitle: { marginVertical: SPACING.md },
+});

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/buttons/Button';
+import { Icon } from '@/components/icons/Icon';
+import { Landscape } from '@/components/illustrations/Landscape';
+import { AppText } from '@/components/text/AppText';
+import { COMPACT_MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/layout';
+import { usePalette } from '@/context/ThemeContext';
+
+import { SafetyNotice } from './SafetyNotice';
+
+interface DisclaimerScreenProps {
+  /** True when the user accepted another version of the notice. */
+  isUpdate: boolean;
+  onAccept: () => void;
+}
+
+/** Accept follows the notice in the scroll view, so it cannot be reached with the text unseen. */
+export function DisclaimerScreen({ isUpdate, onAccept }: DisclaimerScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const paddingBottom = useSafeAreaInsets().bottom + SPACING.xl;
+
+  return (
+    <ScrollView bounces={false} contentContainerStyle={styles.content}>
+      <View style={styles.banner}>
+        <Landscape kind="river" />
+      </View>
+      <View style={[styles.sheet, { backgroundColor: palette.background, paddingBottom }]}>
+        <View style={styles.titles}>
+          <View style={styles.brand}>
+            <Icon name="waves" size={20} color={palette.accent} />
+            <AppText variant="bodyStrong" color={palette.accent}>
+              {t('common.appName')}
+            </AppText>
+          </View>
+          <AppText variant="title" role="heading" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+            {t('disclaimer.title')}
+          </AppText>
+          {isUpdate && <AppText secondary>{t('disclaimer.updated')}</AppText>}
+        </View>
+        <SafetyNotice />
+        <Button label={t('disclaimer.accept')} onPress={onAccept} style={styles.accept} />
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  banner: { flexGrow: 1, minHeight: 110, marginBottom: -RADIUS.sheet },
+  sheet: {
+    gap: SPACING.xl,
+    padding: SPACING.xl,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  titles: { gap: SPACING.xs },
+  brand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  accept: { marginTop: SPACING.sm },
+});

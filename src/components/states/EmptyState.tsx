@@ -1,0 +1,45 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconBadge } from '@/components/badges/IconBadge';
+import { AppText } from '@/components/text/AppText';
+import type { IconName } from '@/constants/icons';
+import { SPACING } from '@/constants/layout';
+
+interface EmptyStateProps extends PropsWithChildren {
+  icon: IconName;
+  title: string;
+  message?: string;
+}
+
+/** An empty or error state, with its actions as children. Put it in a view that scrolls. */
+export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      <IconBadge icon={icon} size={72} />
+      <View style={styles.texts}>
+        <AppText variant="subheading" role="heading" style={styles.text}>
+          {title}
+        </AppText>
+        {message !== undefined && (
+          <AppText secondary style={styles.text}>
+            {message}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.lg,
+    padding: SPACING.xxl,
+  },
+  texts: { width: '100%', maxWidth: 320, gap: SPACING.sm },
+  text: { textAlign: 'center' },
+});

@@ -1,0 +1,17 @@
+import { memoizeOne } from 'memoize-one';
+
+import { buildConditionsIndex, type ConditionsIndex } from '@/domain/assessment';
+
+import { useFetchedAt, useLaunchItems } from './useLaunchData';
+
+// Memoised at module level, so that all components share one index.
+const getConditionsIndex = memoizeOne(buildConditionsIndex);
+
+export function useConditionsIndex(): ConditionsIndex {
+  return getConditionsIndex(
+    useLaunchItems('thresholds'),
+    useLaunchItems('latestReadings'),
+    useLaunchItems('alerts'),
+    useFetchedAt('alerts'),
+  );
+}

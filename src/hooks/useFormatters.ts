@@ -1,0 +1,8 @@
+import { useTranslation } from 'react-i18next';
+
+import { getFormatters, type Formatters } from '@/utils/formatters';
+
+export function useFormatters(): Formatters {
+  const { i18n } = useTranslation();
+  return getFormatters(i18n.language);
+}
