@@ -1,0 +1,25 @@
+import { createServerServices } from '@/services/serverServices';
+import type { Services } from '@/services/services';
+
+import { previewLinks } from './previewLinks';
+import { previewNetwork } from './previewNetwork';
+import appConfig from '../../app.json';
+
+// `?api=URL` points the preview at another server, such as the stub API.
+const apiUrl = new URLSearchParams(location.search).get('api') ?? process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error('Set EXPO_PUBLIC_API_URL, or add ?api=URL to the address');
+
+export const previewServices: Services = {
+  ...createServerServices(apiUrl),
+  appearance: {
+    applyTheme(theme) {
+      document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+    },
+  },
+  buildInfo: {
+    appVersion: appConfig.expo.version,
+    disclaimerVersion: appConfig.expo.extra.disclaimerVersion,
+  },
+  links: previewLinks,
+  network: previewNetwork,
+};

@@ -1,0 +1,44 @@
+import type { Page } from '@playwright/test';
+
+import { OPERATOR_NAME, runServerModule } from './database';
+import { stack } from './stack';
+
+/** The seed's operator login. `addEditor` creates the same one in an unseeded database. */
+const EDITOR = { email: 'operator@example.org', password: 'limni-dev-password' };
+
+export const BACK_OFFICE_URL = `${stack.apiUrl}/admin`;
+export const DESKTOP_VIEWPORT = { width: 1366, height: 850 };
+
+export function addEditor() {
+  runServerModule(
+    ['flask', '--app', 'limni', 'editors', 'add', EDITOR.email, '--organisation', OPERATOR_NAME],
+    `${EDITOR.password}\n${EDITOR.password}\n`,
+  );
+}
+
+export async function signIn(page: Page) {
+  await page.goto(BACK_OFFICE_URL);
+  await page.getByLabel('E-mail').fill(EDITOR.email);
+  await page.getByLabel('Password').fill(EDITOR.password);
+  await pressButton(page, 'Sign in');
+}
+
+export async function pressButton(page: Page, name: string) {
+  await page.getByRole('button', { name, exact: true }).click();
+  await page.waitForLoadState();
+}
+
+export async function followLink(page: Page, name: string | RegExp) {
+  await page.getByRole('main').getByRole('link', { name, exact: true }).first().click();
+  await page.waitForLoadState();
+}
+
+/** Sends a CSV file from the upload page, which leads to its preview. */
+export async function previewReadings(page: Page, lines: string[]) {
+  await page.getByLabel('Readings file').setInputFiles({
+    name: 'readings.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(lines.join('\n')),
+  });
+  await pressButton(page, 'Preview');
+}

@@ -1,0 +1,23 @@
+import type { Services } from '@/services/services';
+
+import { createEmitter } from './createEmitter';
+import { createFakeLaunchApi } from './fakeLaunchApi';
+import { createFakeLiveUpdates } from './fakeLiveUpdates';
+
+export function createFakeServices(overrides: Partial<Services> = {}) {
+  return {
+    apiUrl: 'https://limni.example.org',
+    appearance: { applyTheme: jest.fn() },
+    buildInfo: { appVersion: '1.0.0', disclaimerVersion: 1 },
+    launchApi: createFakeLaunchApi(),
+    links: {
+      ...createEmitter<string>(),
+      getInitialUrl: jest.fn(async () => null),
+      openUrl: jest.fn(async () => {}),
+      openSettings: jest.fn(async () => {}),
+    },
+    liveUpdates: createFakeLiveUpdates(),
+    network: createEmitter<boolean>(),
+    ...overrides,
+  };
+}
