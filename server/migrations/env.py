@@ -12,9 +12,18 @@ from limni.extensions import db
 for models_path in Path(current_app.root_path).glob("*/models.py"):
     import_module(f"limni.{models_path.parent.name}.models")
 
+
+def is_owned_object(name: str | None, object_type: str, parent_names: object) -> bool:
+    # Celery creates these tables when CELERY_BROKER_URL names the database.
+    return name not in ("kombu_message", "kombu_queue")
+
+
 with db.engine.connect() as connection:
     context.configure(
-        connection=connection, target_metadata=db.metadata, compare_server_default=True
+        connection=connection,
+        target_metadata=db.metadata,
+        compare_server_default=True,
+        include_name=is_owned_object,
     )
     with context.begin_transaction():
         context.run_migrations()

@@ -1,4 +1,5 @@
 import math
+from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
@@ -29,7 +30,7 @@ LATEST_READINGS_QUERY = text("""
                  observed_at DESC
         LIMIT 1
     ) AS earlier ON true
-    WHERE NOT gauges.suspended
+    WHERE NOT gauges.suspended AND (:is_unfiltered OR gauges.id = ANY(:gauge_ids))
     ORDER BY gauges.id, series.measure
 """)
 
@@ -69,8 +70,9 @@ def compute_hourly_change(
     return round(change, 6) if math.isfinite(change) else None
 
 
-def find_latest_readings() -> list[LatestReading]:
-    """Return the newest reading of each measure of each gauge that is not suspended."""
+def find_latest_readings(gauge_ids: Collection[str] | None = None) -> list[LatestReading]:
+    """Return the newest reading per measure of `gauge_ids`, or of all gauges, unless suspended."""
+    parameters = {"is_unfiltered": gauge_ids is None, "gauge_ids": list(gauge_ids or [])}
     return [
         LatestReading(
             gauge_id=row.gauge_id,
@@ -80,7 +82,7 @@ def find_latest_readings() -> list[LatestReading]:
             observed_at=row.observed_at,
             hourly_change=compute_hourly_change(row.value, row.earlier_value, row.elapsed),
         )
-        for row in db.session.execute(LATEST_READINGS_QUERY)
+        for row in db.session.execute(LATEST_READINGS_QUERY, parameters)
     ]
 
 
