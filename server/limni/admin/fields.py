@@ -1,6 +1,7 @@
 """Form fields that several sections use."""
 
 import re
+import uuid
 from collections.abc import Iterable
 from datetime import UTC, datetime
 from enum import StrEnum
@@ -37,6 +38,10 @@ def strip_optional_text(text: str | None) -> str | None:
 
 def normalise_email(email: str | None) -> str:
     return strip_text(email).lower()
+
+
+def coerce_uuid(value: uuid.UUID | str) -> uuid.UUID:
+    return uuid.UUID(str(value))
 
 
 def add_field_error(field: Field, message: str) -> None:

@@ -1,4 +1,3 @@
-import uuid
 from datetime import datetime
 
 from sqlalchemy import select
@@ -6,7 +5,13 @@ from wtforms import RadioField, StringField, TextAreaField, ValidationError
 from wtforms.validators import DataRequired, InputRequired, Length, Optional
 
 from limni.admin.editing import VersionedForm
-from limni.admin.fields import CheckboxListField, LocalTimeField, build_enum_choices, strip_text
+from limni.admin.fields import (
+    CheckboxListField,
+    LocalTimeField,
+    build_enum_choices,
+    coerce_uuid,
+    strip_text,
+)
 from limni.admin.sites.queries import list_site_choices
 from limni.alerts.models import Alert, AlertType
 from limni.database import get_current_time
@@ -42,7 +47,7 @@ class AlertForm(VersionedForm):
     site_ids = CheckboxListField(
         "Sites",
         [InputRequired("Choose at least one site.")],
-        coerce=uuid.UUID,
+        coerce=coerce_uuid,
         choices=lambda: list_site_choices(),
     )
 

@@ -1,11 +1,9 @@
-import uuid
-
 from wtforms import BooleanField, EmailField, RadioField, ValidationError
 from wtforms.validators import DataRequired, Email, InputRequired
 
 from limni.admin.auth.forms import NewPasswordForm
 from limni.admin.editing import VersionedForm
-from limni.admin.fields import list_organisation_choices, normalise_email
+from limni.admin.fields import coerce_uuid, list_organisation_choices, normalise_email
 from limni.admin.permissions import get_current_editor
 from limni.admin.validators import Unique
 from limni.organisations.models import Editor
@@ -20,7 +18,7 @@ class EditorForm(VersionedForm):
     organisation_id = RadioField(
         "Organisation",
         [InputRequired()],
-        coerce=uuid.UUID,
+        coerce=coerce_uuid,
         choices=list_organisation_choices,
         description="The operator’s editors manage everything. A partner’s manage its own data.",
     )

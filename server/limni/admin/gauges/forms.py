@@ -1,4 +1,3 @@
-import uuid
 from datetime import timedelta
 
 from flask_wtf import FlaskForm
@@ -11,6 +10,7 @@ from limni.admin.fields import (
     CheckboxListField,
     LocalTimeField,
     build_enum_choices,
+    coerce_uuid,
     list_organisation_choices,
     strip_optional_text,
     strip_text,
@@ -32,7 +32,9 @@ from limni.readings.models import (
 
 class BaseGaugeForm(VersionedForm):
     name = StringField("Name", [Optional(), Length(max=120)], filters=[strip_optional_text])
-    organisation_id = SelectField("Managed by", coerce=uuid.UUID, choices=list_organisation_choices)
+    organisation_id = SelectField(
+        "Managed by", coerce=coerce_uuid, choices=list_organisation_choices
+    )
     source = RadioField(
         "Source",
         [InputRequired("Choose a source.")],

@@ -1,5 +1,3 @@
-import uuid
-
 from wtforms import (
     RadioField,
     SelectChoice,
@@ -16,6 +14,7 @@ from limni.admin.fields import (
     DecimalCommaField,
     add_field_error,
     build_enum_choices,
+    coerce_uuid,
     list_organisation_choices,
     strip_optional_text,
     strip_text,
@@ -56,7 +55,9 @@ class SiteForm(VersionedForm):
         description="Launch ramps are on lakes. Canoe-kayak, fishing and rafting are on rivers.",
     )
     description = TextAreaField("Description", [Optional(), Length(max=4000)], filters=[strip_text])
-    organisation_id = SelectField("Managed by", coerce=uuid.UUID, choices=list_organisation_choices)
+    organisation_id = SelectField(
+        "Managed by", coerce=coerce_uuid, choices=list_organisation_choices
+    )
     lat = DecimalCommaField("Latitude", [InputRequired(), LATITUDE_RANGE])
     lon = DecimalCommaField("Longitude", [InputRequired(), LONGITUDE_RANGE])
     parking_lat = DecimalCommaField("Parking latitude", [Optional(), LATITUDE_RANGE])

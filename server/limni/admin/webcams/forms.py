@@ -1,10 +1,8 @@
-import uuid
-
 from wtforms import RadioField, URLField
 from wtforms.validators import DataRequired, InputRequired
 
 from limni.admin.editing import VersionedForm
-from limni.admin.fields import strip_text
+from limni.admin.fields import coerce_uuid, strip_text
 from limni.admin.permissions import build_changeable_condition
 from limni.admin.sites.queries import list_site_choices
 from limni.admin.validators import validate_allowed_host, validate_http_url
@@ -23,7 +21,7 @@ class WebcamForm(VersionedForm):
     site_id = RadioField(
         "Site",
         [InputRequired("Choose a site.")],
-        coerce=uuid.UUID,
+        coerce=coerce_uuid,
         description="A site has one webcam at most, so those that have one are not listed.",
     )
 
