@@ -2,6 +2,7 @@ import { alerts } from './alerts';
 import { common, connection, time } from './common';
 import { conditions } from './conditions';
 import { disclaimer } from './disclaimer';
+import { favourites } from './favourites';
 
 export const en = {
   alerts,
@@ -9,5 +10,6 @@ export const en = {
   conditions,
   connection,
   disclaimer,
+  favourites,
   time,
 };

@@ -3,6 +3,7 @@ import { alerts } from './alerts';
 import { common, connection, time } from './common';
 import { conditions } from './conditions';
 import { disclaimer } from './disclaimer';
+import { favourites } from './favourites';
 
 export const fr: typeof en = {
   alerts,
@@ -10,5 +11,6 @@ export const fr: typeof en = {
   conditions,
   connection,
   disclaimer,
+  favourites,
   time,
 };
