@@ -3,11 +3,9 @@ import uuid
 from limni.api import ApiBlueprint
 from limni.config import get_settings
 from limni.errors import ApiError, ErrorCode
-from limni.extensions import db
-from limni.sites.models import Site
 from limni.weather.models import WeatherSnapshot
 from limni.weather.schemas import WeatherQuerySchema, WeatherSnapshotSchema
-from limni.weather.snapshots import get_snapshot
+from limni.weather.snapshots import SiteNotFoundError, get_snapshot
 
 blueprint = ApiBlueprint("weather", __name__, description="Weather at a site.")
 
@@ -23,10 +21,10 @@ def get_weather(site_id: uuid.UUID) -> WeatherSnapshot:
     weather_url = get_settings().weather_url
     if weather_url is None:
         raise ApiError(ErrorCode.FEATURE_DISABLED, "WEATHER_URL is not set on this server.")
-    site = db.session.get(Site, site_id)
-    if site is None:
-        raise ApiError(ErrorCode.NOT_FOUND, f"siteId {site_id} does not exist.")
-    snapshot = get_snapshot(weather_url, site.id, site.lat, site.lon)
+    try:
+        snapshot = get_snapshot(weather_url, site_id)
+    except SiteNotFoundError as error:
+        raise ApiError(ErrorCode.NOT_FOUND, f"siteId {site_id} does not exist.") from error
     if snapshot is None:
         raise ApiError(ErrorCode.UPSTREAM_UNAVAILABLE, "The weather service is unavailable.")
     return snapshot

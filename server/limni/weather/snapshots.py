@@ -10,12 +10,14 @@ import threading
 import time
 import uuid
 from datetime import timedelta
+from typing import NamedTuple
 
-from sqlalchemy import exists, select, update
+from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from limni.database import get_current_time
 from limni.extensions import db
+from limni.sites.models import Site
 from limni.upstream import UpstreamError
 from limni.weather.models import WeatherRefresh, WeatherSnapshot
 from limni.weather.open_meteo import TIMEOUT_SECONDS, fetch_snapshot
@@ -26,37 +28,59 @@ MAX_SNAPSHOT_AGE = timedelta(minutes=15)
 RETRY_INTERVAL = timedelta(minutes=1)
 # A refresh that is unfinished after this duration belongs to a process that was killed.
 MAX_REFRESH_DURATION = timedelta(seconds=TIMEOUT_SECONDS + 3)
-POLL_INTERVAL_SECONDS = 0.05
+POLL_INTERVAL_SECONDS = 0.1
 
 _locks_by_site_id: dict[uuid.UUID, threading.Lock] = {}
 
 
-def get_snapshot(
-    base_url: str, site_id: uuid.UUID, lat: float, lon: float
-) -> WeatherSnapshot | None:
+class SiteNotFoundError(LookupError):
+    pass
+
+
+class CacheEntry(NamedTuple):
+    lat: float
+    lon: float
+    snapshot: WeatherSnapshot | None
+    refresh: WeatherRefresh | None
+
+    def is_refresh_pending(self) -> bool:
+        """Return whether a refresh is due or still running."""
+        now = get_current_time()
+        if self.snapshot is not None and now - self.snapshot.fetched_at < MAX_SNAPSHOT_AGE:
+            return False
+        if self.refresh is None:
+            return True
+        elapsed = now - self.refresh.started_at
+        is_running = self.refresh.finished_at is None and elapsed < MAX_REFRESH_DURATION
+        return is_running or elapsed >= RETRY_INTERVAL
+
+
+def get_snapshot(base_url: str, site_id: uuid.UUID) -> WeatherSnapshot | None:
     """Return a fresh snapshot or, while the upstream fails, the last one, if there is any."""
-    snapshot = _load_snapshot(site_id)
-    if _is_fresh(snapshot):
-        return snapshot
+    entry = _load_entry(site_id)
+    if not entry.is_refresh_pending():
+        return entry.snapshot
     with _locks_by_site_id.setdefault(site_id, threading.Lock()):
-        snapshot = _load_snapshot(site_id)
-        if _is_fresh(snapshot):
-            return snapshot
-        if _claim_refresh(site_id):
-            _refresh_snapshot(base_url, site_id, lat, lon)
-        while _is_refresh_running(site_id):
-            time.sleep(POLL_INTERVAL_SECONDS)
-    return _load_snapshot(site_id)
+        while (entry := _load_entry(site_id)).is_refresh_pending():
+            if _claim_refresh(site_id):
+                _refresh_snapshot(base_url, site_id, entry.lat, entry.lon)
+            else:
+                time.sleep(POLL_INTERVAL_SECONDS)
+    return entry.snapshot
 
 
-def _load_snapshot(site_id: uuid.UUID) -> WeatherSnapshot | None:
-    snapshot = db.session.get(WeatherSnapshot, site_id)
+def _load_entry(site_id: uuid.UUID) -> CacheEntry:
+    row = db.session.execute(
+        select(Site.lat, Site.lon, WeatherSnapshot, WeatherRefresh)
+        .select_from(Site)
+        .outerjoin(WeatherSnapshot)
+        .outerjoin(WeatherRefresh)
+        .where(Site.id == site_id)
+    ).one_or_none()
     db.session.close()
-    return snapshot
-
-
-def _is_fresh(snapshot: WeatherSnapshot | None) -> bool:
-    return snapshot is not None and get_current_time() - snapshot.fetched_at < MAX_SNAPSHOT_AGE
+    if row is None:
+        raise SiteNotFoundError(site_id)
+    return CacheEntry(*row)
 
 
 def _claim_refresh(site_id: uuid.UUID) -> bool:
@@ -89,14 +113,3 @@ def _refresh_snapshot(base_url: str, site_id: uuid.UUID, lat: float, lon: float)
         update(WeatherRefresh).filter_by(site_id=site_id).values(finished_at=get_current_time())
     )
     db.session.commit()
-
-
-def _is_refresh_running(site_id: uuid.UUID) -> bool:
-    running_refresh_exists = exists().where(
-        WeatherRefresh.site_id == site_id,
-        WeatherRefresh.finished_at.is_(None),
-        WeatherRefresh.started_at > get_current_time() - MAX_REFRESH_DURATION,
-    )
-    is_running = db.session.scalars(select(running_refresh_exists)).one()
-    db.session.close()
-    return is_running
