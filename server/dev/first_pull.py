@@ -5,6 +5,8 @@ Celery beat waits for a whole interval before it first runs a task.
 
 import time
 
+from flask import current_app
+
 from dev.upstreams import get_stub_url
 from limni import create_app
 from limni.ingestion.commands import list_pulls, run_pull
@@ -22,14 +24,19 @@ def main() -> None:
     app = create_app()
     wait_for_stubs()
     with app.app_context():
-        outcomes = [
-            run_pull(app.app_context(), name, pull)
-            for source in SOURCES
-            for name, pull in list_pulls(source).items()
-        ]
-        capture_webcams()
-    if not all(outcomes):
-        raise SystemExit(1)
+        if not run_scheduled_jobs():
+            raise SystemExit(1)
+
+
+def run_scheduled_jobs() -> bool:
+    """Run the pulls and the webcam capture, and return whether every pull succeeded."""
+    outcomes = [
+        run_pull(current_app.app_context(), name, pull)
+        for source in SOURCES
+        for name, pull in list_pulls(source).items()
+    ]
+    capture_webcams()
+    return all(outcomes)
 
 
 def wait_for_stubs() -> None:
