@@ -62,6 +62,7 @@ def apply_settings(app: Flask, settings: Settings) -> None:
         SQLALCHEMY_DATABASE_URI=settings.database_url,
         MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES,
         COMPRESS_ALGORITHM="gzip",
+        RATELIMIT_STORAGE_URI=settings.select_ratelimit_storage(),
     )
     if proxy_count := settings.trusted_proxy_count:
         vars(app)["wsgi_app"] = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=1)

@@ -70,9 +70,16 @@ class Settings(BaseSettings):
         ActivityCode.LAUNCH_RAMP,
     ]
     reading_retention_days: int | None = Field(default=None, ge=MAX_HISTORY_DAYS)
-    ratelimit_storage_uri: str = Field(default="memory://", repr=False)
+    ratelimit_storage_uri: str | None = Field(default=None, repr=False)
     cors_origins: Annotated[list[BaseUrl], NoDecode, BeforeValidator(split_commas)] = []
     trusted_proxy_count: NonNegativeInt = 0
+
+    def select_ratelimit_storage(self) -> str:
+        """Default to a Redis broker, so that rate limits hold across processes in production."""
+        if self.ratelimit_storage_uri:
+            return self.ratelimit_storage_uri
+        is_redis_broker = self.celery_broker_url.startswith(("redis://", "rediss://"))
+        return self.celery_broker_url if is_redis_broker else "memory://"
 
 
 def load_settings() -> Settings:

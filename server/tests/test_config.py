@@ -72,6 +72,23 @@ def test_list_setting_is_comma_separated(monkeypatch):
     assert load_settings().enabled_activities == [ActivityCode.FISHING, ActivityCode.RAFTING]
 
 
+@pytest.mark.parametrize(
+    ("broker_url", "storage_uri", "expected_storage"),
+    [
+        ("redis://127.0.0.1/0", "", "redis://127.0.0.1/0"),
+        ("redis://127.0.0.1/0", "redis://127.0.0.1/1", "redis://127.0.0.1/1"),
+        ("sqla+postgresql+psycopg:///limni", "", "memory://"),
+    ],
+)
+def test_rate_limit_storage_defaults_to_a_redis_broker(
+    monkeypatch, broker_url, storage_uri, expected_storage
+):
+    monkeypatch.setenv("CELERY_BROKER_URL", broker_url)
+    monkeypatch.setenv("RATELIMIT_STORAGE_URI", storage_uri)
+
+    assert load_settings().select_ratelimit_storage() == expected_storage
+
+
 def test_upstreams_have_no_default():
     settings = load_settings()
 

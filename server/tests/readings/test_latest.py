@@ -4,6 +4,7 @@ import pytest
 
 from limni.extensions import db
 from limni.readings.models import GaugeMeasures, Measure
+from limni.readings.queries import find_latest_readings
 from tests.factories import create_gauge, create_reading
 
 NOW = datetime(2026, 6, 1, 12, tzinfo=UTC)
@@ -58,6 +59,14 @@ def test_measure_that_the_gauge_no_longer_reports_is_absent(client):
     create_series(create_gauge(measures=GaugeMeasures.LEVEL), {0: 18}, Measure.FLOW)
 
     assert client.get("/readings/latest").json == []
+
+
+@pytest.mark.parametrize("gauge_ids", [["argentat"], []])
+def test_latest_readings_can_be_limited_to_some_gauges(gauge, gauge_ids):
+    create_series(gauge, {0: 18})
+    create_series(create_gauge(id="argentat"), {0: 21})
+
+    assert [reading.gauge_id for reading in find_latest_readings(gauge_ids)] == gauge_ids
 
 
 def test_hourly_change_uses_the_reading_nearest_to_an_hour_earlier(client, gauge):
