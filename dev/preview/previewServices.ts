@@ -3,6 +3,7 @@ import type { Services } from '@/services/services';
 
 import { previewLinks } from './previewLinks';
 import { previewNetwork } from './previewNetwork';
+import { previewSharing } from './previewSharing';
 import appConfig from '../../app.json';
 
 // `?api=URL` points the preview at another server, such as the stub API.
@@ -22,4 +23,5 @@ export const previewServices: Services = {
   },
   links: previewLinks,
   network: previewNetwork,
+  sharing: previewSharing,
 };

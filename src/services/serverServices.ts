@@ -1,6 +1,10 @@
 import { createHttpClient } from '@/api/httpClient';
 import { createLaunchApi, type LaunchApi } from '@/api/launchApi';
 import { createLiveUpdates, type LiveUpdates } from '@/api/liveUpdates';
+import { createRoutingApi } from '@/api/routingApi';
+import { createSiteApi, type SiteApi } from '@/api/siteApi';
+
+import type { RoutingService } from './routing';
 
 /** The services that call Limni's API. */
 export interface ServerServices {
@@ -8,6 +12,8 @@ export interface ServerServices {
   apiUrl: string;
   launchApi: LaunchApi;
   liveUpdates: LiveUpdates;
+  routing: RoutingService;
+  siteApi: SiteApi;
 }
 
 export function createServerServices(configuredUrl: string): ServerServices {
@@ -17,5 +23,7 @@ export function createServerServices(configuredUrl: string): ServerServices {
     apiUrl,
     launchApi: createLaunchApi(httpClient),
     liveUpdates: createLiveUpdates(apiUrl),
+    routing: createRoutingApi(httpClient),
+    siteApi: createSiteApi(httpClient),
   };
 }

@@ -3,6 +3,7 @@ import type { BuildInfo } from './buildInfo';
 import type { LinkService } from './links';
 import type { NetworkService } from './network';
 import type { ServerServices } from './serverServices';
+import type { SharingService } from './sharing';
 
 /** Everything outside the JavaScript runtime that the app uses. The entry point supplies it. */
 export interface Services extends ServerServices {
@@ -10,4 +11,5 @@ export interface Services extends ServerServices {
   buildInfo: BuildInfo;
   links: LinkService;
   network: NetworkService;
+  sharing: SharingService;
 }

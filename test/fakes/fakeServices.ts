@@ -3,6 +3,8 @@ import type { Services } from '@/services/services';
 import { createEmitter } from './createEmitter';
 import { createFakeLaunchApi } from './fakeLaunchApi';
 import { createFakeLiveUpdates } from './fakeLiveUpdates';
+import { createFakeRouting } from './fakeRouting';
+import { createFakeSiteApi } from './fakeSiteApi';
 
 export function createFakeServices(overrides: Partial<Services> = {}) {
   return {
@@ -18,6 +20,9 @@ export function createFakeServices(overrides: Partial<Services> = {}) {
     },
     liveUpdates: createFakeLiveUpdates(),
     network: createEmitter<boolean>(),
+    routing: createFakeRouting(),
+    sharing: { shareLink: jest.fn(async () => {}) },
+    siteApi: createFakeSiteApi(),
     ...overrides,
   };
 }

@@ -17,6 +17,7 @@ export const connection = {
   offlineSince: 'Offline – data from {{time}}',
   retryHint: 'Tries to refresh the water data',
   refreshFailed: 'Couldn’t refresh the water data',
+  siteRefreshFailed: 'Couldn’t refresh. Showing saved data.',
   firstLoadTitle: 'No water data yet',
   firstLoadMessage:
     'Limni needs a connection once to download the sites. After that it also opens without signal.',

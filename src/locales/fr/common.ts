@@ -17,6 +17,7 @@ export const connection = {
   offlineSince: 'Hors ligne – mise à jour : {{time}}',
   retryHint: 'Tente d’actualiser les données',
   refreshFailed: 'Actualisation des données impossible',
+  siteRefreshFailed: 'Actualisation impossible. Voici les données enregistrées.',
   firstLoadTitle: 'Pas encore de données',
   firstLoadMessage:
     'Limni a besoin d’une première connexion pour télécharger les sites. Ensuite, l’appli s’ouvre aussi sans réseau.',

@@ -4,6 +4,7 @@ import { nativeAppearance } from './nativeAppearance';
 import { nativeBuildInfo } from './nativeBuildInfo';
 import { nativeLinks } from './nativeLinks';
 import { nativeNetwork } from './nativeNetwork';
+import { nativeSharing } from './nativeSharing';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built');
@@ -14,4 +15,5 @@ export const nativeServices: Services = {
   buildInfo: nativeBuildInfo,
   links: nativeLinks,
   network: nativeNetwork,
+  sharing: nativeSharing,
 };
