@@ -8,21 +8,23 @@ from typing import IO
 from limni.config import get_settings
 from limni.media.images import MAX_IMAGE_BYTES, ImageError, decode_image, encode_jpeg
 
-__all__ = ["ImageError", "get_image_path", "get_thumbnail_path", "store_image"]
+__all__ = ["KEY_LENGTH", "ImageError", "get_image_path", "get_thumbnail_path", "store_image"]
 
 IMAGE_EDGE_PIXELS = 2560
 THUMBNAIL_EDGE_PIXELS = 600
+# 96 bits. Keys do not compress, and the /sites response holds several for each site.
+KEY_LENGTH = 24
 
 
 def store_image(stream: IO[bytes]) -> str:
     """Store a re-encoded copy of the image and its thumbnail, and return their key.
 
-    The key is the SHA-256 of the copy, so the content at a URL never changes.
+    The key is a prefix of the SHA-256 of the copy, so the content at a URL never changes.
     Raises `ImageError` if the file is refused.
     """
     image = decode_image(stream.read(MAX_IMAGE_BYTES + 1), IMAGE_EDGE_PIXELS)
     content = encode_jpeg(image)
-    key = hashlib.sha256(content).hexdigest()
+    key = hashlib.sha256(content).hexdigest()[:KEY_LENGTH]
     image.thumbnail((THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS))
     # Existing files are written again, which restarts their grace period in the sweep.
     _write_file_atomically(get_thumbnail_path(key), encode_jpeg(image))

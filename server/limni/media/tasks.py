@@ -8,12 +8,15 @@ from celery import shared_task
 from limni.config import get_settings
 from limni.database import get_current_time
 from limni.media.queries import find_referenced_keys
+from limni.media.storage import KEY_LENGTH
 
 logger = logging.getLogger(__name__)
 
 # A file is written before the row that refers to it is committed.
 GRACE_PERIOD = timedelta(hours=2)
-FILE_NAME_PATTERN = re.compile(r"(?P<key>[0-9a-f]{64})(-thumbnail)?\.jpg(\.[0-9a-f]+\.tmp)?")
+FILE_NAME_PATTERN = re.compile(
+    rf"(?P<key>[0-9a-f]{{{KEY_LENGTH}}})(-thumbnail)?\.jpg(\.[0-9a-f]+\.tmp)?"
+)
 
 
 @shared_task
