@@ -1,11 +1,9 @@
 """Builds the sites of rivers.toml and lakes.toml, with their gauges, thresholds and webcams."""
 
-import tomllib
-from pathlib import Path
-
 from pydantic import BaseModel
 
 from dev.seed.bands import build_bands
+from dev.seed.files import load_seed_file
 from dev.seed.identifiers import build_sample_id
 from dev.seed.images import SampleImageKeys
 from dev.seed.organisations import OPERATOR, SAMPLE_ORGANISATIONS, SampleOrganisation
@@ -34,11 +32,11 @@ class SampleSite(BaseModel, extra="forbid"):
 
 
 def load_sample_sites() -> list[SampleSite]:
-    samples = []
-    for kind, file_name in FILE_NAMES.items():
-        document = tomllib.loads(Path(__file__).with_name(file_name).read_text(encoding="utf-8"))
-        samples += [SampleSite(kind=kind, **values) for values in document["sites"]]
-    return samples
+    return [
+        SampleSite(kind=kind, **values)
+        for kind, file_name in FILE_NAMES.items()
+        for values in load_seed_file(file_name)["sites"]
+    ]
 
 
 def build_site(sample: SampleSite, image_keys: SampleImageKeys) -> Site:

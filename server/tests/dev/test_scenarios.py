@@ -25,7 +25,7 @@ CANOE_BANDS = {
 OVERRIDDEN_SITE_NAMES = {
     site_name
     for alert in SAMPLE_ALERTS
-    if alert.type in ("CLOSURE", "RELEASE") and alert.start_offset <= timedelta(0)
+    if alert.type in ("CLOSURE", "RELEASE") and alert.start_offset_hours <= 0
     for site_name in alert.site_names
 }
 

@@ -21,8 +21,8 @@ CAMERA_PATH = "/camera.png"
 FIRST_CAPTURE_TIME = "2026-06-01T12:00:00Z"
 
 
-@pytest.fixture
-def webcam(settings, httpserver):
+@pytest.fixture(name="webcam")
+def create_allowed_webcam(settings, httpserver):
     settings.fetch_allowed_hosts = [httpserver.host]
     return create_webcam(create_site(), source_url=httpserver.url_for(CAMERA_PATH))
 
