@@ -33,6 +33,11 @@ export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name }).click();
 }
 
+/** Locates the marker of the site that `insertSite` creates by default. */
+export function getMarker(page: Page, ratingText: string) {
+  return page.getByRole('button', { name: `La Dordogne à Argentat, ${ratingText}` });
+}
+
 /** Makes the API unreachable. The preview itself still loads, as an installed app would. */
 export async function blockApi(page: Page) {
   await page.route(`${stack.apiUrl}/**`, (route) => route.abort('internetdisconnected'));
