@@ -19,30 +19,48 @@ CREATE_STAGING_TABLE = """
 COPY_TO_STAGING_TABLE = "COPY incoming_readings FROM STDIN (FORMAT BINARY)"
 DROP_STAGING_TABLE = "DROP TABLE incoming_readings"
 
-# ORDER BY makes concurrent upserts lock rows in the same order, which prevents deadlocks.
-# xmax is 0 in a row that the statement inserted, and non-zero in one that it updated.
-UPSERT = """
-    WITH changed AS (
-        INSERT INTO readings (gauge_id, measure, observed_at, value)
-        SELECT gauge_id, measure, observed_at, value FROM incoming_readings
-        ORDER BY gauge_id COLLATE "C", measure, observed_at
-        ON CONFLICT (gauge_id, measure, observed_at) DO UPDATE SET value = excluded.value
-        WHERE readings.value <> excluded.value
-        RETURNING xmax = 0 AS is_added
+# Serialises the upserts of each gauge; the fixed order prevents deadlocks. New rows can then use
+# a plain INSERT, which is faster than ON CONFLICT. Row locks on gauges would block the editors.
+LOCK_GAUGES = """
+    SELECT pg_advisory_xact_lock(hashtext('readings'), lock_key)
+    FROM (SELECT DISTINCT hashtext(gauge_id) AS lock_key FROM incoming_readings ORDER BY 1) AS keys
+"""
+# A subquery always uses the primary key, whereas a join may be planned as a scan of all readings.
+WITH_STORED_VALUES = """
+    WITH compared AS MATERIALIZED (
+        SELECT incoming.*, (
+            SELECT value FROM readings
+            WHERE gauge_id = incoming.gauge_id
+              AND measure = incoming.measure
+              AND observed_at = incoming.observed_at
+        ) AS stored_value
+        FROM incoming_readings AS incoming
     )
-    SELECT count(*) FILTER (WHERE is_added), count(*) FILTER (WHERE NOT is_added) FROM changed
 """
-COUNT_CHANGES = """
-    SELECT count(*) FILTER (WHERE stored.value IS NULL),
-           count(*) FILTER (WHERE stored.value <> incoming.value)
-    FROM incoming_readings AS incoming
-    LEFT JOIN readings AS stored USING (gauge_id, measure, observed_at)
+SELECT_COUNTS = """
+    SELECT count(*) FILTER (WHERE stored_value IS NULL),
+           count(*) FILTER (WHERE stored_value <> value),
+           count(*) FILTER (WHERE stored_value = value)
+    FROM compared
 """
-LIST_CORRECTIONS = """
-    SELECT gauge_id, measure, observed_at, stored.value, incoming.value
-    FROM incoming_readings AS incoming
-    JOIN readings AS stored USING (gauge_id, measure, observed_at)
-    WHERE stored.value <> incoming.value
+UPSERT = f"""
+    {WITH_STORED_VALUES},
+    added AS (
+        INSERT INTO readings (gauge_id, measure, observed_at, value)
+        SELECT gauge_id, measure, observed_at, value FROM compared WHERE stored_value IS NULL
+    ),
+    corrected AS (
+        INSERT INTO readings (gauge_id, measure, observed_at, value)
+        SELECT gauge_id, measure, observed_at, value FROM compared WHERE stored_value <> value
+        ON CONFLICT (gauge_id, measure, observed_at) DO UPDATE SET value = excluded.value
+    )
+    {SELECT_COUNTS}
+"""
+COUNT_CHANGES = f"{WITH_STORED_VALUES} {SELECT_COUNTS}"
+LIST_CORRECTIONS = f"""
+    {WITH_STORED_VALUES}
+    SELECT gauge_id, measure, observed_at, stored_value, value FROM compared
+    WHERE stored_value <> value
     ORDER BY observed_at DESC, gauge_id, measure
     LIMIT :limit
 """
@@ -75,38 +93,36 @@ def upsert_readings(rows: Iterable[ReadingRow]) -> UpsertCounts:
 
     The caller commits, and does so after each call: the lock order holds only within one call.
     """
-    row_count = _stage_rows(rows)
-    added_count, corrected_count = db.session.execute(text(UPSERT)).one()
+    _stage_rows(rows)
+    db.session.execute(text(LOCK_GAUGES))
+    counts = UpsertCounts(*db.session.execute(text(UPSERT)).one())
     db.session.execute(text(DROP_STAGING_TABLE))
-    return UpsertCounts(added_count, corrected_count, row_count - added_count - corrected_count)
+    return counts
 
 
 def compare_readings(
     rows: Iterable[ReadingRow], max_correction_count: int
 ) -> tuple[UpsertCounts, list[Correction]]:
     """Return the counts and the newest corrections that `upsert_readings` would produce."""
-    row_count = _stage_rows(rows)
-    # Autovacuum gathers no statistics on temporary tables, and the joins need them.
-    db.session.execute(text("ANALYZE incoming_readings"))
-    added_count, corrected_count = db.session.execute(text(COUNT_CHANGES)).one()
+    _stage_rows(rows)
+    counts = UpsertCounts(*db.session.execute(text(COUNT_CHANGES)).one())
     corrections = [
         Correction(gauge_id, Measure(measure), observed_at, stored_value, new_value)
         for gauge_id, measure, observed_at, stored_value, new_value in db.session.execute(
-            text(LIST_CORRECTIONS), {"limit": min(corrected_count, max_correction_count)}
+            text(LIST_CORRECTIONS), {"limit": min(counts.corrected_count, max_correction_count)}
         )
     ]
     db.session.execute(text(DROP_STAGING_TABLE))
-    unchanged_count = row_count - added_count - corrected_count
-    return UpsertCounts(added_count, corrected_count, unchanged_count), corrections
+    return counts, corrections
 
 
-def _stage_rows(rows: Iterable[ReadingRow]) -> int:
+def _stage_rows(rows: Iterable[ReadingRow]) -> None:
+    # The cost estimate of the per-row subquery triggers JIT compilation, which only adds time.
+    db.session.execute(text("SET LOCAL jit = off"))
     db.session.execute(text(CREATE_STAGING_TABLE))
     connection = cast(psycopg.Connection, db.session.connection().connection.driver_connection)
-    with connection.cursor() as cursor:
-        with cursor.copy(COPY_TO_STAGING_TABLE) as copy:
-            # The binary format of an enum is the text of its label.
-            copy.set_types(["text", "text", "timestamptz", "float8"])
-            for row in rows:
-                copy.write_row(row)
-        return cursor.rowcount
+    with connection.cursor() as cursor, cursor.copy(COPY_TO_STAGING_TABLE) as copy:
+        # The binary format of an enum is the text of its label.
+        copy.set_types(["text", "text", "timestamptz", "float8"])
+        for row in rows:
+            copy.write_row(row)
