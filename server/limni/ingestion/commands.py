@@ -117,9 +117,9 @@ def import_readings(
     try:
         report = store_import(file.read(MAX_FILE_BYTES + 1), gauges, units=units, timezone=timezone)
     except MissingUnitError as error:
-        raise click.ClickException(f"{error} Pass it with --unit.") from error
+        raise click.ClickException(f"--unit is required. {error}") from error
     except MissingTimezoneError as error:
-        raise click.ClickException(f"{error} Pass it with --timezone.") from error
+        raise click.ClickException(f"--timezone is required. {error}") from error
     except ReadingsFileError as error:
         raise click.ClickException(str(error)) from error
     print_report(report)

@@ -1,5 +1,11 @@
 """Ingestion errors. Editors read the messages of file and row errors."""
 
+from limni.ingestion.limits import MAX_ROW_COUNT
+
+TOO_MANY_ROWS_MESSAGE = (
+    f"The file has more than {MAX_ROW_COUNT:,} rows. Split it into several files."
+)
+
 
 class ReadingsFileError(Exception):
     """The whole file is refused and nothing is stored."""

@@ -33,12 +33,13 @@ class Role(StrEnum):
 KEYWORDS_BY_ROLE = {
     Role.TIMEZONE: {"timezone", "tz", "fuseau"},
     Role.DATE: split_words("date dates datetime dateheure timestamp horodatage horodate"),
-    Role.TIME: {"time", "heure", "heures", "hour", "horaire"},
+    Role.TIME: split_words("time hour hr hh heure heures horaire"),
     Role.UNIT: {"unit", "units", "unite", "unites"},
     Role.VALUE: {"value", "values", "valeur", "valeurs", "resultat", *MEASURES_BY_WORD},
     Role.STATION: {"station", "gauge", "site"},
     Role.MEASURE: {"measure", "mesure", "grandeur", "parameter", "parametre"},
 }
+DAY_TITLES = {"day", "jour"}
 # Words that do not change what a column holds, unlike "amont", "max" or "réservé".
 NEUTRAL_WORDS = split_words(
     "and at in of the et de du d l la en water eau lake lac plan retenue river riviere gauge "
@@ -46,12 +47,12 @@ NEUTRAL_WORDS = split_words(
     "releve instantane instantanee local locale"
 )
 TIMESTAMP_KEYWORD_PATTERN = re.compile(
-    "|".join(KEYWORDS_BY_ROLE[Role.DATE] | KEYWORDS_BY_ROLE[Role.TIME]), re.IGNORECASE
+    "|".join(KEYWORDS_BY_ROLE[Role.DATE] | KEYWORDS_BY_ROLE[Role.TIME] | DAY_TITLES), re.IGNORECASE
 )
 CAMEL_CASE_BOUNDARY_PATTERN = re.compile(r"(?<=[a-z]{2})(?=[A-Z][a-z])")
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class Column:
     index: int
     title: str
@@ -73,14 +74,17 @@ def classify_column(index: int, title: str) -> Column:
     words = split_words(UNIT_PATTERN.sub(" ", text))
     role = next((role for role, keywords in KEYWORDS_BY_ROLE.items() if words & keywords), None)
     if role is None:
-        return Column(index, title)
+        # Beside a "Date" column, "Jour" holds the weekday, so it is only a partial match.
+        return Column(index, title, Role.DATE if text in DAY_TITLES else None)
 
+    units = {SourceUnit(str(match.lastgroup)) for match in UNIT_PATTERN.finditer(text)}
+    unit = units.pop() if len(units) == 1 else None
+    if role is Role.MEASURE and unit:
+        role = Role.VALUE
     extra_words = words - KEYWORDS_BY_ROLE[role] - NEUTRAL_WORDS
     if role is not Role.VALUE:
         return Column(index, title, role, extra_words <= KEYWORDS_BY_ROLE[Role.TIME])
 
-    unit_match = UNIT_PATTERN.search(text)
-    unit = SourceUnit(str(unit_match.lastgroup)) if unit_match else None
     # The "h" of m³/h is not the symbol of a level.
     measure = find_measure(words - {"h"} if UNSUPPORTED_UNIT_PATTERN.search(text) else words)
     return Column(index, title, role, not extra_words, measure, unit)

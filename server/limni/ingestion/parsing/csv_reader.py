@@ -9,8 +9,8 @@ from itertools import islice
 
 import charset_normalizer
 
-from limni.ingestion.errors import ReadingsFileError
-from limni.ingestion.limits import MAX_PREAMBLE_ROW_COUNT
+from limni.ingestion.errors import TOO_MANY_ROWS_MESSAGE, ReadingsFileError
+from limni.ingestion.limits import MAX_LINE_COUNT, MAX_PREAMBLE_ROW_COUNT
 from limni.ingestion.parsing.columns import is_header_row
 from limni.ingestion.parsing.sheet import NumberedRow, Sheet
 
@@ -28,11 +28,14 @@ def read_csv_sheets(content: bytes) -> list[Sheet]:
         raise ReadingsFileError(
             "The file is neither CSV nor XLSX. Save it in one of these formats."
         )
+    line_count = content.count(b"\n") + content.count(b"\r") - content.count(b"\r\n") + 1
+    if line_count > MAX_LINE_COUNT:
+        raise ReadingsFileError(TOO_MANY_ROWS_MESSAGE)
     for delimiter in DELIMITERS:
         iter_rows = partial(_iter_rows, content, encoding, delimiter)
         first_rows = islice(iter_rows(strict=False), MAX_PREAMBLE_ROW_COUNT)
         if any(is_header_row(cells) for _, cells in first_rows):
-            return [Sheet("CSV", partial(iter_rows, strict=True), delimiter)]
+            return [Sheet("CSV", partial(iter_rows, strict=True), line_count, delimiter)]
     return []
 
 

@@ -56,7 +56,8 @@ def check_date_order(line_numbers: Mapping[str, int], *, uses_12_hour_clock: boo
     """
     texts = [text for text in line_numbers if re.match(r"\d{1,2}\D\d", text)]
     day_first_dates = [parse_date(text) for text in texts]
-    has_us_format = uses_12_hour_clock or any(re.search(r"\b\d\b", text) for text in texts)
+    # US spreadsheets write 6/1/2026 2:30 PM where French and British ones write 01/06/2026 14:30.
+    has_us_format = uses_12_hour_clock or any(re.search(r"\b\d[/-]", text) for text in texts)
 
     note = None
     for parse_alternative in (_parse_month_first, _parse_short_year_first):

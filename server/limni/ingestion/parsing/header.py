@@ -23,7 +23,12 @@ from limni.ingestion.parsing.sheet import (
     normalise_text,
     quote_text,
 )
-from limni.ingestion.parsing.vocabulary import UNSUPPORTED_UNIT_PATTERN, parse_unit
+from limni.ingestion.parsing.vocabulary import (
+    AMBIGUOUS_ZONE_PATTERN,
+    UNSUPPORTED_UNIT_PATTERN,
+    find_timezone,
+    parse_unit,
+)
 from limni.readings.models import Measure
 
 
@@ -67,10 +72,18 @@ def _contains_date(cells: Sequence[Cell]) -> bool:
 
 
 def _is_units_row(cells: Sequence[Cell], columns: Sequence[Column]) -> bool:
-    texts = [get_text(cells, column.index) for column in columns if column.role is Role.VALUE]
-    return any(
-        parse_unit(text) or UNSUPPORTED_UNIT_PATTERN.search(normalise_text(text)) for text in texts
-    )
+    """Return whether the row gives a value column's unit or a timestamp column's time zone."""
+    for column in columns:
+        text = normalise_text(get_text(cells, column.index))
+        if column.role is Role.VALUE and (
+            parse_unit(text) or UNSUPPORTED_UNIT_PATTERN.search(text)
+        ):
+            return True
+        if column.role in (Role.DATE, Role.TIME) and (
+            find_timezone(text) or AMBIGUOUS_ZONE_PATTERN.search(text)
+        ):
+            return True
+    return False
 
 
 def _append_to_title(column: Column, cells: Sequence[Cell]) -> Column:

@@ -1,5 +1,6 @@
 """Turns the bytes of a readings file into normalised readings. It does not use the database."""
 
+import time
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import UTC, datetime, tzinfo
@@ -7,7 +8,12 @@ from itertools import islice
 from typing import NamedTuple
 
 from limni.database import get_current_time
-from limni.ingestion.errors import InvalidRowError, MissingUnitError, ReadingsFileError
+from limni.ingestion.errors import (
+    TOO_MANY_ROWS_MESSAGE,
+    InvalidRowError,
+    MissingUnitError,
+    ReadingsFileError,
+)
 from limni.ingestion.limits import MAX_FILE_BYTES, MAX_ROW_COUNT, MEGABYTE
 from limni.ingestion.normalisation import check_not_future
 from limni.ingestion.parsing.columns import is_header_row
@@ -25,6 +31,8 @@ from limni.ingestion.parsing.sheet import Cell, Sheet, quote_text
 from limni.ingestion.parsing.xlsx_reader import ZIP_SIGNATURE, read_xlsx_sheets
 from limni.ingestion.units import SourceUnit
 from limni.readings.models import Gauge, Measure
+
+YIELD_INTERVAL_LINE_COUNT = 1000
 
 SeriesKey = tuple[str, Measure]
 
@@ -48,10 +56,9 @@ def parse_readings_file(
     `units` (at most one per measure) and `timezone` apply only where the file states none.
     """
     sheet, header = _find_table(_read_sheets(content))
-    if any(islice(iter_data_rows(sheet, header), MAX_ROW_COUNT, None)):
-        raise ReadingsFileError(
-            f"The file has more than {MAX_ROW_COUNT:,} rows. Split it into several files."
-        )
+    excess_rows = islice(iter_data_rows(sheet, header), MAX_ROW_COUNT, None)
+    if sheet.max_row_count > MAX_ROW_COUNT and any(excess_rows):
+        raise ReadingsFileError(TOO_MANY_ROWS_MESSAGE)
 
     result = ParseResult(notes=_describe_columns(header))
     row_parser = RowParser(sheet, header, gauges, units)
@@ -119,6 +126,9 @@ def _parse_rows(
     series: dict[SeriesKey, list[Sample]] = defaultdict(list)
     missing_unit_error = None
     for line_number, cells in iter_data_rows(sheet, header):
+        if line_number % YIELD_INTERVAL_LINE_COUNT == 0:
+            # Lets a gevent web worker serve its other requests during a large upload.
+            time.sleep(0)
         try:
             gauge_id, timestamp = row_parser.parse_key(cells, line_number)
         except InvalidRowError as error:

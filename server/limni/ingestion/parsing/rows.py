@@ -53,6 +53,8 @@ class RowParser:
             column.index: NumberParser(partial(self._iter_cells, column), sheet.delimiter)
             for column in header.value_columns
         }
+        # A gauge's values change slowly, so most cells repeat a recent one.
+        self._parse_cached_cell = lru_cache(maxsize=16_384)(self._parse_cell)
 
     def parse_key(self, cells: Sequence[Cell], line_number: int) -> tuple[str, datetime]:
         """Return the row's gauge ID and its timestamp, which is naive if it has no offset."""
@@ -68,7 +70,7 @@ class RowParser:
         if len(gauge_ids) != 1:
             quantifier = "several" if gauge_ids else "none"
             raise InvalidRowError(
-                f"Station {quote_text(station)} matches {quantifier} of the gauges for this file."
+                f"Station {quote_text(station)} matches {quantifier} of the gauges' station codes."
             )
         return gauge_ids[0], timestamp
 
@@ -76,9 +78,20 @@ class RowParser:
         self, cells: Sequence[Cell], column: Column, gauge_id: str
     ) -> tuple[Measure, float]:
         """Return the measure and the value, in m or m³/s, of one of the row's value columns."""
-        number, suffix_unit = split_unit_suffix(get_cell(cells, column.index))
-        measure = column.measure or _parse_measure(get_text(cells, self._header.measure_index))
-        unit = self._parse_unit(cells, column, suffix_unit) or self._get_default_unit(measure)
+        return self._parse_cached_cell(
+            column,
+            gauge_id,
+            get_cell(cells, column.index),
+            get_text(cells, self._header.measure_index),
+            get_text(cells, self._header.unit_index),
+        )
+
+    def _parse_cell(
+        self, column: Column, gauge_id: str, cell: Cell, measure_text: str, unit_text: str
+    ) -> tuple[Measure, float]:
+        number, suffix_unit = split_unit_suffix(cell)
+        measure = column.measure or _parse_measure(measure_text)
+        unit = _select_unit(column.unit, unit_text, suffix_unit) or self._get_default_unit(measure)
         value = self._number_parsers[column.index].parse_number(number, unit)
 
         measure = measure or (unit.measure if unit else None)
@@ -101,22 +114,6 @@ class RowParser:
                 "number or two. Separate the columns with semicolons."
             )
 
-    def _parse_unit(
-        self, cells: Sequence[Cell], column: Column, suffix_unit: SourceUnit | None
-    ) -> SourceUnit | None:
-        unit = column.unit
-        text = get_text(cells, self._header.unit_index)
-        row_unit = parse_unit(text) if text else None
-        if text and row_unit is None:
-            raise InvalidRowError(
-                f"The unit {quote_text(text)} is not supported. Use mm, cm, m, L/s or m³/s."
-            )
-        for other_unit in (row_unit, suffix_unit):
-            if unit and other_unit and other_unit is not unit:
-                raise InvalidRowError(f"The unit is both {unit.label} and {other_unit.label}.")
-            unit = unit or other_unit
-        return unit
-
     def _get_default_unit(self, measure: Measure | None) -> SourceUnit | None:
         units = [unit for unit in self._default_units if measure in (None, unit.measure)]
         return units[0] if len(units) == 1 else None
@@ -132,3 +129,20 @@ def _parse_measure(text: str) -> Measure | None:
     if text and not (column.measure and column.is_exact_match):
         raise InvalidRowError(f"The measure {quote_text(text)} is neither level nor flow.")
     return column.measure
+
+
+def _select_unit(
+    column_unit: SourceUnit | None, unit_text: str, suffix_unit: SourceUnit | None
+) -> SourceUnit | None:
+    """Return the unit on which the column title, the unit cell and the number's suffix agree."""
+    row_unit = parse_unit(unit_text)
+    if unit_text and row_unit is None:
+        raise InvalidRowError(
+            f"The unit {quote_text(unit_text)} is not supported. Use mm, cm, m, L/s or m³/s."
+        )
+    unit = column_unit
+    for other_unit in (row_unit, suffix_unit):
+        if unit and other_unit and other_unit is not unit:
+            raise InvalidRowError(f"The unit is both {unit.label} and {other_unit.label}.")
+        unit = unit or other_unit
+    return unit

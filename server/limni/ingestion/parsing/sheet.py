@@ -16,6 +16,8 @@ class Sheet:
     name: str
     # Each call restarts from the first row and omits blank rows, so no pass holds the table.
     iter_rows: Callable[[], Iterator[NumberedRow]]
+    # An upper bound of the row count, known without a pass.
+    max_row_count: int
     delimiter: str | None = None
 
 

@@ -33,7 +33,7 @@ def split_timestamp(cells: Sequence[Cell], columns: Sequence[Column]) -> tuple[s
         )
     if len(columns) == 1:
         return match[1], match[2] or "00:00"
-    return match[1], normalise_text(get_text(cells, columns[1].index)) or match[2]
+    return match[1], _select_time_text(match[2], normalise_text(get_text(cells, columns[1].index)))
 
 
 def parse_timestamp(date_text: str, time_text: str) -> datetime:
@@ -42,6 +42,20 @@ def parse_timestamp(date_text: str, time_text: str) -> datetime:
     if offset is None:
         return _parse_midnight(date_text, is_utc=False) + time_of_day
     return _parse_midnight(date_text, is_utc=True) + time_of_day - offset
+
+
+def _select_time_text(date_cell_time: str, time_cell_time: str) -> str:
+    if not date_cell_time or not time_cell_time:
+        return date_cell_time or time_cell_time
+    time_of_day, offset = _parse_time(date_cell_time)
+    # Spreadsheets write a date as that day's midnight.
+    if not time_of_day and offset is None:
+        return time_cell_time
+    if time_of_day != _parse_time(time_cell_time)[0]:
+        raise InvalidRowError(
+            f"The time is both {quote_text(date_cell_time)} and {quote_text(time_cell_time)}."
+        )
+    return time_cell_time if offset is None else date_cell_time
 
 
 # Rows repeat a small set of dates and times of day, so these caches serve most of them.

@@ -16,9 +16,10 @@ MEASURES_BY_WORD = {
 }
 
 _PER_SECOND = r" ?[/._·]? ?s(?:ec)?(?:\^?-1)?"
-# Group names are SourceUnit values. The boundaries exclude "/" so that m/s is not read as m.
+# Group names are SourceUnit values. The boundaries exclude "/" and numbers, so that neither
+# "m/s" nor "200 m" is read as the unit m.
 UNIT_PATTERN = re.compile(
-    r"(?<![a-z0-9/])(?:"
+    r"(?<![a-z0-9/])(?<!\d )(?:"
     rf"(?P<m3s>m\^?3{_PER_SECOND}|cumecs?)"
     rf"|(?P<ls>l(?:itres?|iters?)?{_PER_SECOND})"
     r"|(?P<mm>mm|millimet(?:re|er)s?)"
@@ -27,7 +28,7 @@ UNIT_PATTERN = re.compile(
     r")(?![a-z0-9/^])"
 )
 UNSUPPORTED_UNIT_PATTERN = re.compile(
-    r"(?<![a-z0-9])(?:ft3?|feet|pieds?|inch(?:es)?|cfs|dm|h?m3|[km]?pa|m?bar|psi|[a-z]+/[a-z]+)"
+    r"(?<![a-z0-9])(?:ft3?|feet|pieds?|inch(?:es)?|cfs|dm|h?m3|[km]?pa|m?bar|psi|(?:l|[cm]?m)/[a-z]+)"
     r"(?![a-z0-9])|\(in\)|%"
 )
 
@@ -39,7 +40,7 @@ IANA_ZONE_PATTERN = re.compile(r"[a-z]+(?:/[a-z_-]+)+")
 # These can mean either a fixed offset or a zone with daylight saving time.
 AMBIGUOUS_ZONE_PATTERN = re.compile(
     r"(?<![a-z])(?:[cew]es?t|[acemp][sd]t|bst|h[na]ec?|hiver|ete|winter|summer|standard|solaire)"
-    r"(?![a-z])|\+\d"
+    r"(?![a-z])|(?<!\d)\+\d"
 )
 
 

@@ -59,7 +59,11 @@ def read_xlsx_sheets(content: bytes) -> list[Sheet]:
         raise ReadingsFileError(
             "The file is damaged or is not an XLSX workbook. Save it again as XLSX or CSV."
         ) from error
-    return [Sheet(sheet.name, partial(_iter_rows, sheet)) for sheet in worksheets if sheet.height]
+    return [
+        Sheet(sheet.name, partial(_iter_rows, sheet), sheet.height)
+        for sheet in worksheets
+        if sheet.height
+    ]
 
 
 def _check_uncompressed_size(archive: zipfile.ZipFile) -> None:

@@ -12,6 +12,8 @@ from tests.ingestion.support import FEED_HEADER, build_gauge, list_values, parse
         ("Hauteur d’eau (cm)", ("LEVEL", 0.5)),
         ("Cote (m NGF)", ("LEVEL", 50)),
         ("waterLevel_mm", ("LEVEL", 0.05)),
+        ("Hauteur à 200 m du pont (cm)", ("LEVEL", 0.5)),
+        ("Mesure (cm)", ("LEVEL", 0.5)),
         ("H [m]", ("LEVEL", 50)),
         ("Niveau à Argentat en mètres", ("LEVEL", 50)),
         ("DÉBIT (L/S)", ("FLOW", 0.05)),
@@ -135,3 +137,10 @@ def test_invalid_row_is_skipped_with_line_and_reason(row, expected_reason):
     [skipped_row] = result.skipped_rows
     assert skipped_row.line_number == 4
     assert expected_reason in skipped_row.reason
+
+
+@pytest.mark.parametrize(
+    "lines", [("Jour;H (m)", "01/06/2026;1"), ("Jour;Date;H (m)", "lundi;01/06/2026;1")]
+)
+def test_day_column_holds_date_only_without_date_column(lines):
+    assert list_values(parse_lines(*lines)) == [1]

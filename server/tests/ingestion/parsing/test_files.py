@@ -56,7 +56,7 @@ def test_accepts_row_count_at_limit(monkeypatch):
 def test_refuses_row_count_over_limit(monkeypatch):
     monkeypatch.setattr(parser, "MAX_ROW_COUNT", 2)
 
-    with pytest.raises(ReadingsFileError, match="more than 2 rows"):
+    with pytest.raises(ReadingsFileError, match="more than 500,000 rows"):
         parse_lines("Date;Level (m)", *["2026-06-01;1"] * 3)
 
 
@@ -119,3 +119,8 @@ def test_refuses_workbook_that_expands_over_limit(monkeypatch):
 
     with pytest.raises(ReadingsFileError, match="expands to 2 MB"):
         parse_content(stream.getvalue())
+
+
+def test_refuses_millions_of_blank_lines():
+    with pytest.raises(ReadingsFileError, match="more than 500,000 rows"):
+        parse_content(b"\n" * 2_000_000)

@@ -150,3 +150,16 @@ def test_skips_time_in_gap():
     result = parse_timestamps("2026-03-29 01:30", "2026-03-29 02:30")
 
     assert "02:30 on 29 March 2026 does not exist" in result.skipped_rows[0].reason
+
+
+def test_refuses_time_column_that_contradicts_date_column():
+    with pytest.raises(ReadingsFileError, match='both "10:00" and "17:00"'):
+        parse_lines("Date;Heure de saisie;H (m)", "13/06/2026 10:00;17:00;1")
+
+
+def test_row_below_header_sets_timezone():
+    assert list_utc_clock_times(parse_lines("Date;H (m)", "UTC;", "13/06/2026 10:00;1")) == "10:00"
+
+
+def test_reads_dotted_date_without_leading_zeros_day_first():
+    assert list_times(parse_timestamps("6.1.2026 12:00")) == ["2026-01-06T11:00Z"]
