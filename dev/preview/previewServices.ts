@@ -1,7 +1,9 @@
 import { createServerServices } from '@/services/serverServices';
 import type { Services } from '@/services/services';
 
+import { PreviewMapSurface } from './map/PreviewMapSurface';
 import { previewLinks } from './previewLinks';
+import { previewLocation } from './previewLocation';
 import { previewNetwork } from './previewNetwork';
 import { previewSharing } from './previewSharing';
 import appConfig from '../../app.json';
@@ -21,7 +23,10 @@ export const previewServices: Services = {
     appVersion: appConfig.expo.version,
     disclaimerVersion: appConfig.expo.extra.disclaimerVersion,
   },
+  gazetteer: { readText: async () => '' },
   links: previewLinks,
+  location: previewLocation,
+  map: { Surface: PreviewMapSurface },
   network: previewNetwork,
   sharing: previewSharing,
 };

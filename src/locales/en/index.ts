@@ -3,6 +3,7 @@ import { common, connection, time } from './common';
 import { conditions } from './conditions';
 import { disclaimer } from './disclaimer';
 import { favourites } from './favourites';
+import { location, map, nearby, search } from './map';
 
 export const en = {
   alerts,
@@ -11,5 +12,9 @@ export const en = {
   connection,
   disclaimer,
   favourites,
+  location,
+  map,
+  nearby,
+  search,
   time,
 };

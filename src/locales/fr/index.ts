@@ -4,6 +4,7 @@ import { common, connection, time } from './common';
 import { conditions } from './conditions';
 import { disclaimer } from './disclaimer';
 import { favourites } from './favourites';
+import { location, map, nearby, search } from './map';
 
 export const fr: typeof en = {
   alerts,
@@ -12,5 +13,9 @@ export const fr: typeof en = {
   connection,
   disclaimer,
   favourites,
+  location,
+  map,
+  nearby,
+  search,
   time,
 };

@@ -1,8 +1,11 @@
 import { createServerServices } from '../serverServices';
 import type { Services } from '../services';
+import { NativeMapSurface } from './map/NativeMapSurface';
 import { nativeAppearance } from './nativeAppearance';
 import { nativeBuildInfo } from './nativeBuildInfo';
+import { nativeGazetteer } from './nativeGazetteer';
 import { nativeLinks } from './nativeLinks';
+import { nativeLocation } from './nativeLocation';
 import { nativeNetwork } from './nativeNetwork';
 import { nativeSharing } from './nativeSharing';
 
@@ -13,7 +16,10 @@ export const nativeServices: Services = {
   ...createServerServices(apiUrl),
   appearance: nativeAppearance,
   buildInfo: nativeBuildInfo,
+  gazetteer: nativeGazetteer,
   links: nativeLinks,
+  location: nativeLocation,
+  map: { Surface: NativeMapSurface },
   network: nativeNetwork,
   sharing: nativeSharing,
 };

@@ -1,0 +1,11 @@
+import type { CameraLimits } from '@/domain/camera';
+import manifest from '@assets/basemap/manifest.json';
+
+export const BASEMAP = manifest;
+
+export const CAMERA_LIMITS: CameraLimits = {
+  minZoom: BASEMAP.minZoom,
+  // Enlarging the tiles further would suggest a precision that their data does not have.
+  maxZoom: BASEMAP.regionMaxZoom + 1,
+  centerBounds: BASEMAP.panBounds,
+};
