@@ -4,11 +4,14 @@ import logging
 from pathlib import Path
 
 from flask import Flask
+from flask.logging import default_handler
 from flask_compress import Compress
 from flask_cors import CORS
 from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from limni.accounts.auth_routes import blueprint as auth_blueprint
+from limni.accounts.profile_routes import blueprint as profile_blueprint
 from limni.admin.registration import register_admin
 from limni.alerts.routes import blueprint as alerts_blueprint
 from limni.api import create_api
@@ -21,6 +24,7 @@ from limni.health import blueprint as health_blueprint
 from limni.ingestion.commands import readings_cli
 from limni.media.routes import blueprint as media_blueprint
 from limni.organisations.routes import blueprint as organisations_blueprint
+from limni.pages.routes import blueprint as pages_blueprint
 from limni.readings.commands import gauges_cli
 from limni.readings.routes import blueprint as readings_blueprint
 from limni.routing.routes import blueprint as routing_blueprint
@@ -50,6 +54,8 @@ def create_app(settings: Settings | None = None) -> Flask:
 
 def configure_logging(app: Flask) -> None:
     app.logger.setLevel(logging.INFO)
+    # Flask-Limiter warns when its storage is unreachable, on a logger with no output.
+    logging.getLogger("flask-limiter").addHandler(default_handler)
     # httpx logs each URL at INFO, and a routing URL holds a user's position.
     logging.getLogger("httpx").setLevel(logging.WARNING)
 
@@ -63,6 +69,8 @@ def apply_settings(app: Flask, settings: Settings) -> None:
         MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES,
         COMPRESS_ALGORITHM="gzip",
         RATELIMIT_STORAGE_URI=settings.select_ratelimit_storage(),
+        # In seconds. A stalled Redis delays one request, then the limiter counts in memory.
+        RATELIMIT_STORAGE_OPTIONS={"socket_connect_timeout": 1, "socket_timeout": 1},
     )
     if proxy_count := settings.trusted_proxy_count:
         vars(app)["wsgi_app"] = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=1)
@@ -93,6 +101,9 @@ def register_routes(app: Flask) -> None:
     api.register_blueprint(readings_blueprint)
     api.register_blueprint(alerts_blueprint)
     api.register_blueprint(organisations_blueprint)
+    api.register_blueprint(auth_blueprint)
+    api.register_blueprint(profile_blueprint)
+    app.register_blueprint(pages_blueprint)
 
 
 def register_commands(app: Flask) -> None:
