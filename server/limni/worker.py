@@ -15,6 +15,7 @@ TASK_INTERVALS: dict[str, timedelta] = {
     "limni.ingestion.tasks.enqueue_feed_pulls": PULL_INTERVAL,
     "limni.webcams.tasks.capture_webcams": timedelta(minutes=5),
     "limni.media.tasks.delete_unreferenced_images": timedelta(hours=1),
+    "limni.accounts.tasks.delete_expired_credentials": timedelta(minutes=15),
     "limni.readings.tasks.delete_expired_readings": timedelta(hours=6),
 }
 
