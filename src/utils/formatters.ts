@@ -4,9 +4,10 @@ import { i18n } from '@/locales/i18n';
 
 import { createConditionFormatters, type ConditionFormatters } from './conditionFormatters';
 import { createNumberFormatters, type NumberFormatters } from './numberFormatters';
+import { createSiteFormatters, type SiteFormatters } from './siteFormatters';
 import { createTimeFormatters, type TimeFormatters } from './timeFormatters';
 
-export type Formatters = NumberFormatters & TimeFormatters & ConditionFormatters;
+export type Formatters = NumberFormatters & TimeFormatters & ConditionFormatters & SiteFormatters;
 
 export const getFormatters = memoizeOne((language: string): Formatters => {
   const t = i18n.getFixedT(language);
@@ -16,5 +17,6 @@ export const getFormatters = memoizeOne((language: string): Formatters => {
     ...timeFormatters,
     ...numberFormatters,
     ...createConditionFormatters(t, timeFormatters, numberFormatters),
+    ...createSiteFormatters(t, numberFormatters),
   };
 });

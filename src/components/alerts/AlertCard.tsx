@@ -14,7 +14,7 @@ import type { Rating } from '@/domain/rating';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
 
-const ALERT_TONES: Record<AlertType, Rating> = {
+export const ALERT_TONES: Record<AlertType, Rating> = {
   CLOSURE: 'NOT_PRACTICABLE',
   RELEASE: 'CAUTION',
   POLLUTION: 'CAUTION',

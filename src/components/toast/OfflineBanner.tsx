@@ -12,8 +12,13 @@ import { useIsOffline, useLastSyncAt } from '@/hooks/useLaunchData';
 import { useManualRefresh } from '@/hooks/useManualRefresh';
 import { useNow } from '@/hooks/useNow';
 
-/** Shows the age of the cached launch data while it cannot be refreshed. A tap retries. */
-export function OfflineBanner(): ReactElement | null {
+interface OfflineBannerProps {
+  /** For data other than the launch data. */
+  fetchedAt?: number;
+}
+
+/** Shows the age of the cached data while it cannot be refreshed. A tap retries. */
+export function OfflineBanner({ fetchedAt }: OfflineBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const { toast } = usePalette();
   const { formatTimestamp } = useFormatters();
@@ -24,7 +29,8 @@ export function OfflineBanner(): ReactElement | null {
 
   if (!isOffline || lastSyncAt === null) return null;
 
-  const message = t('connection.offlineSince', { time: formatTimestamp(lastSyncAt, now) });
+  const time = formatTimestamp(fetchedAt ?? lastSyncAt, now);
+  const message = t('connection.offlineSince', { time });
   return (
     <Touchable
       label={message}

@@ -7,6 +7,7 @@ const { serifBold, regular, medium, bold } = FONT_FAMILIES;
 export const TEXT_VARIANTS = StyleSheet.create({
   title: { fontFamily: serifBold, fontSize: 26, lineHeight: 34 },
   heading: { fontFamily: serifBold, fontSize: 22, lineHeight: 29 },
+  headingSmall: { fontFamily: serifBold, fontSize: 17, lineHeight: 23 },
   subheading: { fontFamily: bold, fontSize: 18, lineHeight: 24 },
   figure: { fontFamily: bold, fontSize: 34, lineHeight: 40 },
   figureSmall: { fontFamily: bold, fontSize: 19, lineHeight: 24 },

@@ -1,0 +1,42 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Site } from '@/api/types';
+import { FavouriteButton } from '@/components/buttons/FavouriteButton';
+import { SiteImage } from '@/components/previews/SiteImage';
+import { useServices } from '@/context/ServicesContext';
+import { useIsOffline } from '@/hooks/useLaunchData';
+import { prefetchSites } from '@/sync/prefetchSites';
+
+import { ShareButton } from './ShareButton';
+import { SiteFrame } from './SiteFrame';
+import type { SiteTabName } from './siteTabParams';
+import { SiteTabs } from './SiteTabs';
+import { SiteTitle } from './SiteTitle';
+
+export function SiteScreen({ site }: { site: Site }): ReactElement {
+  const { siteApi } = useServices();
+  const isOffline = useIsOffline();
+  const [focusedTab, setFocusedTab] = useState<SiteTabName>('Now');
+
+  // An opened site works offline afterwards, including the tabs that were never shown.
+  useEffect(() => {
+    if (!isOffline) void prefetchSites(siteApi, [site]);
+  }, [siteApi, site, isOffline]);
+
+  return (
+    <SiteFrame
+      banner={<SiteImage site={site} size="full" style={StyleSheet.absoluteFill} />}
+      isBannerExpanded={focusedTab === 'Now'}
+      actions={
+        <>
+          <ShareButton site={site} />
+          <FavouriteButton site={site} />
+        </>
+      }
+    >
+      <SiteTitle site={site} />
+      <SiteTabs site={site} onTabFocus={setFocusedTab} />
+    </SiteFrame>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Site } from '@/api/types';
+import { AppText } from '@/components/text/AppText';
+import { COMPACT_MAX_FONT_SCALE, SPACING } from '@/constants/layout';
+
+import { useSiteLayout } from './useSiteLayout';
+
+export function SiteTitle({ site }: { site: Site }): ReactElement {
+  const { t } = useTranslation();
+  const { isCompact } = useSiteLayout();
+
+  return (
+    <View style={[styles.titles, { paddingTop: isCompact ? SPACING.md : SPACING.lg }]}>
+      <AppText
+        variant={isCompact ? 'headingSmall' : 'heading'}
+        role="heading"
+        numberOfLines={2}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      >
+        {site.name}
+      </AppText>
+      {!isCompact && (
+        <AppText variant="bodySmall" secondary>
+          {t(`conditions.siteKind.${site.kind}`)}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ titles: { gap: 2, paddingHorizontal: SPACING.lg } });
