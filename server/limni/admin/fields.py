@@ -17,6 +17,7 @@ from wtforms import (
     widgets,
 )
 from wtforms.form import BaseForm
+from wtforms.validators import StopValidation
 
 from limni.admin.formatting import EDITOR_TIMEZONE, format_decimal
 from limni.admin.labels import get_label
@@ -90,9 +91,12 @@ class DecimalCommaField(Field):
     def process_formdata(self, valuelist: list[Any]) -> None:
         self.data = None
         text = strip_text(valuelist[0] if valuelist else None).replace(",", ".").replace("−", "-")
-        if not DECIMAL_PATTERN.fullmatch(text):
-            raise ValueError("Enter a number, such as 12.5 or 12,5.")
-        self.data = float(text)
+        if DECIMAL_PATTERN.fullmatch(text):
+            self.data = float(text)
+
+    def pre_validate(self, form: BaseForm) -> None:
+        if self.data is None and self._value().strip():
+            raise StopValidation("Enter a number, such as 12.5 or 12,5.")
 
 
 class LocalTimeField(Field):

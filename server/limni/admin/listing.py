@@ -3,7 +3,8 @@
 from collections.abc import Mapping, Sequence
 from typing import Any, NamedTuple
 
-from flask import render_template, request
+from flask import request
+from flask_sqlalchemy.pagination import Pagination
 from sqlalchemy import ColumnElement, Select, SQLColumnExpression, func, literal_column, select
 
 from limni.database import Base
@@ -28,19 +29,15 @@ def build_search_key(text: SQLColumnExpression[Any] | str) -> ColumnElement[str]
     return func.lower(func.regexp_replace(decomposed, COMBINING_MARKS_PATTERN, "", "g"))
 
 
-def render_list(
-    template: str,
+def load_list_page(
     query: Select[Any],
     search_columns: Sequence[SQLColumnExpression[Any]],
     filters: Mapping[str, ListFilter] | None = None,
-    **context: object,
-) -> str:
-    """Render the rows of `query` that the `search`, `filter` and `page` parameters select."""
-    filters = filters or {}
-    if selected_filter := filters.get(request.args.get("filter", "")):
+) -> Pagination:
+    """Return the rows of `query` that the `search`, `filter` and `page` parameters select."""
+    if filters and (selected_filter := filters.get(request.args.get("filter", ""))):
         query = query.where(selected_filter.condition)
     row_key = build_search_key(func.concat_ws(" ", *search_columns))
     for word in request.args.get("search", "").split():
         query = query.where(func.strpos(row_key, build_search_key(word)) > 0)
-    page = db.paginate(query, per_page=PAGE_SIZE)
-    return render_template(template, page=page, filters=filters, **context)
+    return db.paginate(query, per_page=PAGE_SIZE)

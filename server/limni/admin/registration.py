@@ -35,6 +35,8 @@ SECTION_BLUEPRINTS = (
 
 def register_admin(app: Flask) -> None:
     app.config["BOOTSTRAP_SERVE_LOCAL"] = True
+    # Bootstrap-Flask serves its files under "/bootstrap" followed by this path.
+    app.static_url_path = "/static"
     Bootstrap5(app)
     security.configure_sessions(app)
     register_template_functions(app)

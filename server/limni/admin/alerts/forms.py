@@ -41,9 +41,7 @@ class AlertForm(VersionedForm):
     starts_at = LocalTimeField(
         "Start", [Optional()], description="Paris time. Leave empty to start now."
     )
-    ends_at = LocalTimeField(
-        "End", [Optional()], description="Paris time. Leave empty for “until further notice”."
-    )
+    ends_at = LocalTimeField("End", [Optional()], description="Paris time. Leave empty if unknown.")
     site_ids = CheckboxListField(
         "Sites",
         [InputRequired("Choose at least one site.")],

@@ -1,6 +1,6 @@
 import uuid
 
-from flask import Blueprint, request, url_for
+from flask import Blueprint, render_template, request, url_for
 from flask.typing import ResponseReturnValue
 from sqlalchemy import func, select
 
@@ -22,7 +22,7 @@ from limni.admin.editing import (
     render_form,
 )
 from limni.admin.formatting import format_count, format_time
-from limni.admin.listing import ListFilter, render_list
+from limni.admin.listing import ListFilter, load_list_page
 from limni.admin.permissions import get_current_editor
 from limni.alerts.models import Alert, alert_sites
 from limni.database import get_current_time
@@ -50,12 +50,9 @@ def list_alerts() -> ResponseReturnValue:
         status.value: ListFilter(label, build_status_condition(status))
         for status, label in FILTER_LABELS.items()
     }
-    return render_list(
-        "admin/alerts/list.html",
-        select_alerts(),
-        [Alert.title, Alert.body, Alert.type, site_names],
-        filters,
-    )
+    search_columns = (Alert.title, Alert.body, Alert.type, site_names)
+    page = load_list_page(select_alerts(), search_columns, filters)
+    return render_template("admin/alerts/list.html", page=page, filters=filters)
 
 
 @blueprint.route("/new", methods=["GET", "POST"])
@@ -106,8 +103,9 @@ def handle_alert_form(form: AlertForm, alert: Alert) -> ResponseReturnValue:
 
 
 def describe_status(alert: Alert) -> str:
+    end = format_time(alert.ends_at) if alert.ends_at else "further notice"
     predicate = {
-        AlertStatus.IN_FORCE: "is in force",
+        AlertStatus.IN_FORCE: f"is in force until {end}",
         AlertStatus.UPCOMING: f"is not in force yet: it starts on {format_time(alert.starts_at)}",
         AlertStatus.ENDED: "has ended",
     }[get_alert_status(alert)]

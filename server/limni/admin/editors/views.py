@@ -1,6 +1,6 @@
 import uuid
 
-from flask import Blueprint, url_for
+from flask import Blueprint, render_template, url_for
 from flask.typing import ResponseReturnValue
 from sqlalchemy import select
 from sqlalchemy.orm import contains_eager
@@ -15,7 +15,7 @@ from limni.admin.editing import (
     render_form,
 )
 from limni.admin.editors.forms import EditorForm, NewEditorForm
-from limni.admin.listing import render_list
+from limni.admin.listing import load_list_page
 from limni.admin.permissions import get_current_editor, require_operator
 from limni.extensions import db
 from limni.organisations.models import Editor, Organisation
@@ -32,7 +32,8 @@ def list_editors() -> ResponseReturnValue:
         .options(contains_eager(Editor.organisation))
         .order_by(Editor.email)
     )
-    return render_list("admin/editors/list.html", query, [Editor.email, Organisation.name])
+    page = load_list_page(query, [Editor.email, Organisation.name])
+    return render_template("admin/editors/list.html", page=page)
 
 
 @blueprint.route("/new", methods=["GET", "POST"])

@@ -1,4 +1,4 @@
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from datetime import datetime, timedelta
 
 from sqlalchemy import ColumnElement, Select, exists, func, or_, select
@@ -72,11 +72,12 @@ def list_recent_readings(gauge: Gauge, measure: Measure) -> Sequence[Reading]:
     ).all()
 
 
-def index_latest_readings() -> dict[tuple[str, Measure], LatestReading]:
+def index_latest_readings(gauges: Iterable[Gauge]) -> dict[tuple[str, Measure], LatestReading]:
     """Return the readings that the app rates, keyed by gauge ID and measure."""
-    return {(reading.gauge_id, reading.measure): reading for reading in find_latest_readings()}
+    readings = find_latest_readings([gauge.id for gauge in gauges])
+    return {(reading.gauge_id, reading.measure): reading for reading in readings}
 
 
 def find_current_readings(gauges: Mapping[Measure, Gauge]) -> dict[Measure, LatestReading | None]:
-    readings = index_latest_readings()
+    readings = index_latest_readings(gauges.values())
     return {measure: readings.get((gauge.id, measure)) for measure, gauge in gauges.items()}

@@ -23,7 +23,7 @@ from limni.admin.gauges.queries import (
     list_recent_readings,
     select_gauges,
 )
-from limni.admin.listing import ListFilter, count_rows, render_list
+from limni.admin.listing import ListFilter, count_rows, load_list_page
 from limni.admin.permissions import build_owned_condition, get_current_editor
 from limni.extensions import db
 from limni.readings.models import Gauge, GaugeSource, Measure, Reading
@@ -38,12 +38,12 @@ def list_gauges() -> ResponseReturnValue:
         "stale": ListFilter("No reading for 3 hours", build_stale_condition()),
         "suspended": ListFilter("Suspended", Gauge.suspended.is_(True)),
     }
-    return render_list(
+    page = load_list_page(select_gauges(), [Gauge.id, Gauge.name, Gauge.station_code], filters)
+    return render_template(
         "admin/gauges/list.html",
-        select_gauges(),
-        [Gauge.id, Gauge.name, Gauge.station_code],
-        filters,
-        latest_readings=index_latest_readings(),
+        page=page,
+        filters=filters,
+        latest_readings=index_latest_readings(page),
     )
 
 

@@ -27,17 +27,18 @@ blueprint = Blueprint("home", __name__)
 
 @blueprint.get("/")
 def show_home() -> ResponseReturnValue:
+    stale_gauges = load_panel(select_gauges().where(build_stale_condition()))
     return render_template(
         "admin/home/index.html",
         now=get_current_time(),
         sources=list_sources(),
         alerts=load_panel(select_alerts().where(build_status_condition(AlertStatus.IN_FORCE))),
-        stale_gauges=load_panel(select_gauges().where(build_stale_condition())),
+        stale_gauges=stale_gauges,
         suspended_gauges=load_panel(
             select_gauges().where(Gauge.suspended, build_relevant_condition())
         ),
         unrated_sites=load_panel(select_sites().where(build_missing_threshold_condition())),
-        latest_readings=index_latest_readings(),
+        latest_readings=index_latest_readings(stale_gauges),
         has_sites=count_rows(Site) > 0,
     )
 

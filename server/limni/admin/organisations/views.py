@@ -1,6 +1,6 @@
 import uuid
 
-from flask import Blueprint, url_for
+from flask import Blueprint, render_template, url_for
 from flask.typing import ResponseReturnValue
 from sqlalchemy import select
 from sqlalchemy.orm import selectinload
@@ -13,7 +13,7 @@ from limni.admin.editing import (
     render_form,
 )
 from limni.admin.formatting import format_count
-from limni.admin.listing import count_rows, render_list
+from limni.admin.listing import count_rows, load_list_page
 from limni.admin.organisations.forms import OrganisationForm
 from limni.admin.permissions import require_operator
 from limni.alerts.models import Alert
@@ -33,7 +33,8 @@ def list_organisations() -> ResponseReturnValue:
         .options(selectinload(Organisation.editors))
         .order_by(Organisation.kind, Organisation.name)
     )
-    return render_list("admin/organisations/list.html", query, [Organisation.name])
+    page = load_list_page(query, [Organisation.name])
+    return render_template("admin/organisations/list.html", page=page)
 
 
 @blueprint.route("/new", methods=["GET", "POST"])

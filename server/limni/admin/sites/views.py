@@ -17,7 +17,7 @@ from limni.admin.editing import (
 from limni.admin.formatting import format_count
 from limni.admin.gauges.queries import find_current_readings
 from limni.admin.labels import get_label
-from limni.admin.listing import ListFilter, render_list
+from limni.admin.listing import ListFilter, load_list_page
 from limni.admin.permissions import build_owned_condition, can_change, get_current_editor
 from limni.admin.sites.forms import SiteForm
 from limni.admin.sites.queries import (
@@ -39,12 +39,9 @@ def list_sites() -> ResponseReturnValue:
         "ours": ListFilter("Ours", build_owned_condition(Site)),
         "no-threshold": ListFilter("Without thresholds", build_missing_threshold_condition()),
     }
-    return render_list(
-        "admin/sites/list.html",
-        select_sites(),
-        [Site.name, Site.level_gauge_id, Site.flow_gauge_id],
-        filters,
-    )
+    search_columns = (Site.name, Site.level_gauge_id, Site.flow_gauge_id)
+    page = load_list_page(select_sites(), search_columns, filters)
+    return render_template("admin/sites/list.html", page=page, filters=filters)
 
 
 @blueprint.get("/<uuid:site_id>")

@@ -75,6 +75,7 @@ class BandForm(Form):
                 if segment.overlaps_segment(earlier_segment):
                     field = self.min if segment.lower in earlier_segment else self.max
                     add_field_error(field, f"This band overlaps “{earlier_band.label}”.")
+                    return
 
 
 class ThresholdForm(VersionedForm):

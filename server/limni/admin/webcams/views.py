@@ -1,6 +1,6 @@
 import uuid
 
-from flask import Blueprint, request, url_for
+from flask import Blueprint, render_template, request, url_for
 from flask.typing import ResponseReturnValue
 from sqlalchemy import select
 from sqlalchemy.orm import contains_eager
@@ -12,7 +12,7 @@ from limni.admin.editing import (
     load_row,
     render_form,
 )
-from limni.admin.listing import ListFilter, render_list
+from limni.admin.listing import ListFilter, load_list_page
 from limni.admin.permissions import build_changeable_condition, require_change_permission
 from limni.admin.webcams.forms import WebcamForm
 from limni.extensions import db
@@ -34,7 +34,8 @@ def list_webcams() -> ResponseReturnValue:
         .order_by(Site.name, Webcam.id)
     )
     filters = {"failing": ListFilter("Failing", Webcam.last_error.is_not(None))}
-    return render_list("admin/webcams/list.html", query, [Site.name, Webcam.source_url], filters)
+    page = load_list_page(query, [Site.name, Webcam.source_url], filters)
+    return render_template("admin/webcams/list.html", page=page, filters=filters)
 
 
 @blueprint.route("/new", methods=["GET", "POST"])

@@ -31,3 +31,6 @@ searchInput.addEventListener('keydown', (event) => {
 });
 fieldset.addEventListener('change', showSelection);
 showSelection();
+
+const firstCheckedChoice = choices.find((choice) => choice.control.checked);
+firstCheckedChoice?.parentElement.scrollTo({ top: firstCheckedChoice.offsetTop });

@@ -1,19 +1,18 @@
-// Behaviour that every form shares. The server repeats each check made here.
+// Behaviour that every form shares.
 const BYTES_PER_MEGABYTE = 1024 * 1024;
+// After this delay a form can be sent again, in case the editor cancelled the request.
+const RESUBMIT_DELAY_MS = 15_000;
 
 // A refused form holds input that has not been saved.
 let hasUnsavedInput = document.querySelector('form[data-refused]') !== null;
 let isSubmitting = false;
 
+// The server enforces the same limit, but only after the upload has started.
 function checkUploadSize(input) {
   const maxBytes = Number(input.dataset.maxBytes);
   const totalBytes = [...input.files].reduce((total, file) => total + file.size, 0);
-  if (totalBytes <= maxBytes) {
-    input.setCustomValidity('');
-    return true;
-  }
-  input.setCustomValidity(`An upload holds at most ${maxBytes / BYTES_PER_MEGABYTE} MB.`);
-  return input.reportValidity();
+  const message = `An upload holds at most ${maxBytes / BYTES_PER_MEGABYTE} MB.`;
+  input.setCustomValidity(totalBytes > maxBytes ? message : '');
 }
 
 function handleInput({ target }) {
@@ -27,15 +26,27 @@ function handleInput({ target }) {
   outdatedButton?.setAttribute('disabled', '');
 }
 
+function setSubmitting(form, value) {
+  isSubmitting = value;
+  form.setAttribute('aria-busy', value);
+}
+
 function handleSubmit(event) {
-  const fileInputs = [...event.target.querySelectorAll('[data-max-bytes]')];
+  const form = event.target;
+  // The browser would send a half-typed date (badInput) as empty, which the server cannot detect.
+  const invalidInput = [...form.elements].find(
+    ({ validity }) => validity.badInput || validity.customError,
+  );
   // A double click would otherwise publish an alert twice.
-  if (isSubmitting || !fileInputs.every(checkUploadSize)) {
+  if (isSubmitting || invalidInput) {
     event.preventDefault();
+    invalidInput?.reportValidity();
     return;
   }
-  isSubmitting = true;
-  event.submitter?.setAttribute('aria-busy', 'true');
+  if (form.method === 'post') {
+    setSubmitting(form, true);
+    setTimeout(setSubmitting, RESUBMIT_DELAY_MS, form, false);
+  }
 }
 
 document.addEventListener('input', handleInput);
@@ -44,14 +55,6 @@ document.addEventListener('submit', handleSubmit);
 window.addEventListener('beforeunload', (event) => {
   if (hasUnsavedInput && !isSubmitting) {
     event.preventDefault();
-  }
-});
-
-// The back button can restore a page in the state that it had when it was submitted.
-window.addEventListener('pageshow', (event) => {
-  if (event.persisted) {
-    isSubmitting = false;
-    document.querySelector('button[aria-busy]')?.removeAttribute('aria-busy');
   }
 });
 

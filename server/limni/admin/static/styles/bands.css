@@ -10,21 +10,19 @@
   grid-template-columns: 1fr 1fr var(--target-size);
   gap: 0.5rem;
   padding: 0.5rem 0.25rem 0.75rem 0.75rem;
-  border-left: 0.375rem solid var(--tone, var(--neutral));
   border-radius: 0.75rem;
-  background: var(--inset);
 }
 
 .band-row:has([value='GOOD']:checked) {
-  --tone: var(--good);
+  background: var(--good-soft);
 }
 
 .band-row:has([value='CAUTION']:checked) {
-  --tone: var(--caution);
+  background: var(--caution-soft);
 }
 
 .band-row:has([value='NOT_PRACTICABLE']:checked) {
-  --tone: var(--danger);
+  background: var(--danger-soft);
 }
 
 .band-row .form-label {
@@ -149,7 +147,7 @@ form:not(:has([value='FLOW']:checked)) .flow-unit {
 
 @media (min-width: 768px) {
   .band-row {
-    grid-template-columns: 5.25rem 5.25rem 10.25rem minmax(0, 1fr) var(--target-size);
+    grid-template-columns: 5.5rem 5.5rem 10.25rem minmax(0, 1fr) var(--target-size);
   }
 
   .band-row-wide {

@@ -24,7 +24,7 @@
   overflow-wrap: normal;
 }
 
-.btn[aria-busy] {
+form[aria-busy='true'] button {
   cursor: progress;
   opacity: 0.7;
 }
@@ -132,9 +132,10 @@ legend.form-label {
 }
 
 .choice-list {
+  position: relative;
   display: grid;
   align-content: start;
-  max-height: 18rem;
+  max-height: 23.5rem;
   overflow-y: auto;
   border: 1px solid var(--separator);
   border-radius: 0.75rem;

@@ -16,6 +16,7 @@
 {% endmacro %}
 
 {% macro render_link(gauge) %}
+  Gauge:
   <a href="{{ url_for('admin.gauges.show_gauge', gauge_id=gauge.id) }}">{{ gauge.name or gauge.id }}</a>
   {% if gauge.suspended %}{{ render_suspended_chip() }}{% endif %}
 {% endmacro %}

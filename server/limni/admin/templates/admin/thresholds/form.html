@@ -14,7 +14,7 @@
             <span class="flow-unit">({{ "FLOW"|get_unit_symbol }})</span>
           {% endif %}
         </label>
-        {{ forms.render_control(field, feedback_id, autocomplete="off") }}
+        {{ forms.render_control(field, feedback_id, autocomplete="off", placeholder="No limit" if is_bound else false) }}
       </div>
     {% endfor %}
     <button type="button" class="btn btn-icon" aria-label="Remove this band" data-remove-band>
