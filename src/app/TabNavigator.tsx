@@ -17,6 +17,7 @@ import { useLaunchItems } from '@/hooks/useLaunchData';
 import { useNow } from '@/hooks/useNow';
 
 import type { TabParamList } from './routeParams';
+import { MapRoute } from './routes/MapRoute';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -38,6 +39,11 @@ export function TabNavigator(): ReactElement {
         tabBarBadgeStyle: { fontFamily: FONT_FAMILIES.bold, fontSize: 11 },
       }}
     >
+      <Tab.Screen
+        name="Map"
+        component={MapRoute}
+        options={buildTabOptions(t('map.title'), 'map', 'map-outline')}
+      />
       <Tab.Screen
         name="Alerts"
         component={AlertsScreen}

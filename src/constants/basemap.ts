@@ -1,7 +1,10 @@
 import type { CameraLimits } from '@/domain/camera';
+import { getBoundsCenter } from '@/domain/geography';
 import manifest from '@assets/basemap/manifest.json';
 
 export const BASEMAP = manifest;
+
+export const REGION_CENTER = getBoundsCenter(BASEMAP.regionBounds);
 
 export const CAMERA_LIMITS: CameraLimits = {
   minZoom: BASEMAP.minZoom,

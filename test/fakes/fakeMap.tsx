@@ -26,7 +26,7 @@ export function createFakeMap() {
     useEffect(() => reportCamera(camera), [camera]);
     useEffect(() => {
       Object.assign(fakeMap, { props, viewport: { ...camera, ...SIZE }, setCamera });
-    });
+    }, [props, camera]);
 
     return (
       <View>

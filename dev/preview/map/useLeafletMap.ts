@@ -13,12 +13,12 @@ import { CAMERA_LIMITS } from '@/constants/basemap';
 import { clampCamera, fitCamera, type Camera, type Size } from '@/domain/camera';
 import type { MapSurfaceProps } from '@/services/map';
 
-function createMap(container: HTMLElement, interactive: boolean): LeafletMap {
+function createMap(container: HTMLElement): LeafletMap {
   return new LeafletMap(container, {
     minZoom: CAMERA_LIMITS.minZoom,
     maxZoom: CAMERA_LIMITS.maxZoom,
     zoomSnap: 0,
-    keyboard: interactive,
+    keyboard: false,
     zoomControl: false,
     attributionControl: false,
     trackResize: false,
@@ -38,7 +38,7 @@ function applyCamera(map: LeafletMap, { center, zoom }: Camera): void {
 /** Creates the map and connects its camera and events. Returns null until it has a size. */
 export function useLeafletMap(
   containerRef: RefObject<HTMLElement | null>,
-  { ref, initialTarget, interactive, onPress, onViewportChange }: MapSurfaceProps,
+  { ref, initialTarget, onPress, onViewportChange }: MapSurfaceProps,
 ): LeafletMap | null {
   const [readyMap, setReadyMap] = useState<LeafletMap | null>(null);
   const targetRef = useRef(initialTarget);
@@ -74,7 +74,7 @@ export function useLeafletMap(
 
   useEffect(() => {
     if (containerRef.current === null) return;
-    const map = createMap(containerRef.current, interactive);
+    const map = createMap(containerRef.current);
     map.on('click', ({ latlng }) => handlePress({ lat: latlng.lat, lon: latlng.lng }));
     map.on('moveend', () => handleMoveEnd(map));
     const observer = new ResizeObserver(() => handleResize(map));
@@ -83,7 +83,7 @@ export function useLeafletMap(
       observer.disconnect();
       map.remove();
     };
-  }, [containerRef, interactive]);
+  }, [containerRef]);
 
   return readyMap;
 }

@@ -7,7 +7,7 @@ import { Touchable } from '@/components/buttons/Touchable';
 import { AppText } from '@/components/text/AppText';
 import { RADIUS, SPACING, TAB_BAR_HEIGHT, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { usePalette } from '@/context/ThemeContext';
-import { hideSnackbar, useSnackbarStore } from '@/stores/snackbarStore';
+import { hideSnackbar, useSnackbarLayoutStore, useSnackbarStore } from '@/stores/snackbarStore';
 
 const DISPLAY_DURATION_MS = 8000;
 
@@ -32,6 +32,9 @@ export function SnackbarHost(): ReactElement | null {
       role="alert"
       entering={FadeInDown}
       exiting={FadeOut}
+      onLayout={({ nativeEvent: { layout } }) =>
+        useSnackbarLayoutStore.setState({ height: layout.height })
+      }
       style={[styles.snackbar, { bottom, backgroundColor: toast.background, boxShadow: shadow }]}
     >
       <AppText variant="bodySmall" color={toast.text} style={styles.message}>

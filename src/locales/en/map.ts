@@ -7,7 +7,7 @@ export const map = {
   cluster: '{{count}} sites, zoom in',
   measured: 'Measured {{time}} · {{age}}',
   measuredSeparately: '{{measure}} {{time}} · {{age}}',
-  openSiteHint: 'Opens the site',
+  openSite: 'Open {{site}}',
   closePreview: 'Close the preview',
   loadingSites: 'Loading sites…',
   noSitesInView: 'No sites in this area',
@@ -21,10 +21,9 @@ export const map = {
 };
 
 export const nearby = {
-  title: 'Nearby',
-  fromUser: 'From your position',
-  fromMapCenter: 'From the centre of the map',
-  fromTown: 'From {{town}}',
+  nearUser: 'Near you',
+  nearMapCenter: 'Near the map’s centre',
+  nearTown: 'Near {{town}}',
   useMyPosition: 'Sort from my position',
   filterLabel: 'Sites to list',
   filterAll: 'All sites',

@@ -7,7 +7,7 @@ export const map = {
   cluster: '{{count}} sites, zoomer',
   measured: 'Mesure : {{time}} · {{age}}',
   measuredSeparately: '{{measure}} : {{time}} · {{age}}',
-  openSiteHint: 'Ouvre la fiche du site',
+  openSite: 'Ouvrir {{site}}',
   closePreview: 'Fermer l’aperçu',
   loadingSites: 'Chargement des sites…',
   noSitesInView: 'Aucun site par ici',
@@ -21,10 +21,9 @@ export const map = {
 };
 
 export const nearby = {
-  title: 'À proximité',
-  fromUser: 'Depuis votre position',
-  fromMapCenter: 'Depuis le centre de la carte',
-  fromTown: 'Depuis {{town}}',
+  nearUser: 'Autour de vous',
+  nearMapCenter: 'Près du centre de la carte',
+  nearTown: '{{town}} et environs',
   useMyPosition: 'Trier depuis ma position',
   filterLabel: 'Sites à afficher',
   filterAll: 'Tous',
