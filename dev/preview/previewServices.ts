@@ -1,11 +1,15 @@
+import { runBackgroundCheck } from '@/notifications/runBackgroundCheck';
 import { createServerServices } from '@/services/serverServices';
 import type { Services } from '@/services/services';
 
 import { PreviewMapSurface } from './map/PreviewMapSurface';
+import { createPreviewBackgroundTask } from './previewBackgroundTask';
 import { previewLinks } from './previewLinks';
 import { previewLocation } from './previewLocation';
 import { previewNetwork } from './previewNetwork';
+import { previewNotifications } from './previewNotifications';
 import { previewSharing } from './previewSharing';
+import { previewTokenStorage } from './previewTokenStorage';
 import appConfig from '../../app.json';
 
 // `?api=URL` points the preview at another server, such as the stub API.
@@ -19,6 +23,7 @@ export const previewServices: Services = {
       document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
     },
   },
+  backgroundTask: createPreviewBackgroundTask(() => runBackgroundCheck(previewServices)),
   buildInfo: {
     appVersion: appConfig.expo.version,
     disclaimerVersion: appConfig.expo.extra.disclaimerVersion,
@@ -28,5 +33,7 @@ export const previewServices: Services = {
   location: previewLocation,
   map: { Surface: PreviewMapSurface },
   network: previewNetwork,
+  notifications: previewNotifications,
   sharing: previewSharing,
+  tokenStorage: previewTokenStorage,
 };

@@ -24,3 +24,7 @@ export type Route = Schemas['Route'];
 export type WeatherCondition = Schemas['WeatherCondition'];
 export type WeatherSnapshot = Schemas['WeatherSnapshot'];
 export type Webcam = Schemas['Webcam'];
+export type Favourite = Schemas['Favourite'];
+export type ProfileUpdate = Schemas['ProfileUpdate'];
+export type Session = Schemas['Session'];
+export type UserProfile = Schemas['UserProfile'];

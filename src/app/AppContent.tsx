@@ -7,6 +7,7 @@ import { RecoveryScreen } from '@/components/screens/recovery/RecoveryScreen';
 import { SnackbarHost } from '@/components/toast/SnackbarHost';
 import { useServices } from '@/context/ServicesContext';
 import { usePalette } from '@/context/ThemeContext';
+import { useAccountSync } from '@/hooks/useAccountSync';
 import { useFavouritesPrefetch } from '@/hooks/useFavouritesPrefetch';
 import { useIsForeground } from '@/hooks/useIsForeground';
 import { startForegroundSync } from '@/sync/startForegroundSync';
@@ -21,6 +22,7 @@ export function AppContent(): ReactElement {
   useEffect(() => {
     if (isForeground) return startForegroundSync(services);
   }, [isForeground, services]);
+  useAccountSync();
   useFavouritesPrefetch();
 
   return (

@@ -7,7 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/icons/Icon';
+import { AccountScreen } from '@/components/screens/account/AccountScreen';
 import { AlertsScreen } from '@/components/screens/alerts/AlertsScreen';
+import { FavouritesScreen } from '@/components/screens/favourites/FavouritesScreen';
 import type { IconName } from '@/constants/icons';
 import { TAB_BAR_HEIGHT } from '@/constants/layout';
 import { FONT_FAMILIES } from '@/constants/text/fonts';
@@ -54,6 +56,16 @@ export function TabNavigator(): ReactElement {
             tabBarAccessibilityLabel: t('alerts.tabLabel', { count: alertCount }),
           }),
         }}
+      />
+      <Tab.Screen
+        name="Favourites"
+        component={FavouritesScreen}
+        options={buildTabOptions(t('favourites.title'), 'star', 'star-outline')}
+      />
+      <Tab.Screen
+        name="Account"
+        component={AccountScreen}
+        options={buildTabOptions(t('account.title'), 'account-circle', 'account-circle-outline')}
       />
     </Tab.Navigator>
   );

@@ -1,5 +1,8 @@
 import { CommonActions, type NavigationAction } from '@react-navigation/native';
 
+import { extractSignInCode } from '@/domain/signInLink';
+
+export const SIGN_IN_LINK = 'limni://sign-in';
 const SITE_LINK_PATTERN = /^limni:\/\/sites\/([\w-]+)\/?$/;
 
 export function buildSiteLink(siteId: string): string {
@@ -10,5 +13,11 @@ export function buildSiteLink(siteId: string): string {
 export function parseDeepLink(url: string): NavigationAction | null {
   const siteId = SITE_LINK_PATTERN.exec(url)?.[1];
   if (siteId) return CommonActions.navigate('Site', { siteId });
+  if (url.startsWith(SIGN_IN_LINK)) {
+    const code = extractSignInCode(url);
+    return code === null
+      ? CommonActions.navigate('Tabs', { screen: 'Account' }, { pop: true })
+      : CommonActions.navigate('VerifyLink', { code });
+  }
   return null;
 }

@@ -11,7 +11,7 @@ import type { RootStackParamList } from './routeParams';
  * notice is shown, stays pending until the returned function is called.
  */
 export function useDeepLinks(navigation: NavigationContainerRef<RootStackParamList>): () => void {
-  const { links } = useServices();
+  const { links, notifications } = useServices();
   const pendingAction = useRef<NavigationAction>(null);
 
   const openPendingLink = useCallback(() => {
@@ -27,8 +27,13 @@ export function useDeepLinks(navigation: NavigationContainerRef<RootStackParamLi
       openPendingLink();
     }
     void links.getInitialUrl().then(handleUrl);
-    return links.subscribe(handleUrl);
-  }, [links, openPendingLink]);
+    const unsubscribeFromLinks = links.subscribe(handleUrl);
+    const unsubscribeFromNotifications = notifications.subscribe(handleUrl);
+    return () => {
+      unsubscribeFromLinks();
+      unsubscribeFromNotifications();
+    };
+  }, [links, notifications, openPendingLink]);
 
   return openPendingLink;
 }

@@ -1,3 +1,4 @@
+import { createAccountApi, type AccountApi } from '@/api/accountApi';
 import { createHttpClient } from '@/api/httpClient';
 import { createLaunchApi, type LaunchApi } from '@/api/launchApi';
 import { createLiveUpdates, type LiveUpdates } from '@/api/liveUpdates';
@@ -10,6 +11,7 @@ import type { RoutingService } from './routing';
 export interface ServerServices {
   /** Has no trailing slash. */
   apiUrl: string;
+  accountApi: AccountApi;
   launchApi: LaunchApi;
   liveUpdates: LiveUpdates;
   routing: RoutingService;
@@ -21,6 +23,7 @@ export function createServerServices(configuredUrl: string): ServerServices {
   const httpClient = createHttpClient(apiUrl);
   return {
     apiUrl,
+    accountApi: createAccountApi(httpClient),
     launchApi: createLaunchApi(httpClient),
     liveUpdates: createLiveUpdates(apiUrl),
     routing: createRoutingApi(httpClient),

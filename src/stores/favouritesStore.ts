@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { useShallow } from 'zustand/react/shallow';
 
+import { favouriteEntrySchema } from '@/api/accountApi';
 import {
   applyChanges,
   buildAdditions,
@@ -26,9 +27,8 @@ interface FavouritesState {
   overflowSiteIds: string[];
 }
 
-const entrySchema = z.object({ siteId: z.string(), addedAt: z.string() });
 const changeSchema = z.discriminatedUnion('type', [
-  entrySchema.extend({ type: z.literal('ADD') }),
+  favouriteEntrySchema.extend({ type: z.literal('ADD') }),
   z.object({ type: z.literal('REMOVE'), siteId: z.string() }),
   z.object({ type: z.literal('REORDER'), siteIds: z.array(z.string()) }),
 ]);
@@ -37,7 +37,7 @@ export const useFavouritesStore = createPersistedStore<FavouritesState>({
   name: 'favourites',
   version: 1,
   schema: z.object({
-    favourites: z.array(entrySchema),
+    favourites: z.array(favouriteEntrySchema),
     pendingChanges: z.array(changeSchema).default([]),
     ownerId: z.string().nullable().default(null),
     overflowSiteIds: z.array(z.string()).default([]),

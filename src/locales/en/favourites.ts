@@ -9,7 +9,6 @@ export const favourites = {
   moveUp: 'Move up',
   moveDown: 'Move down',
   moved: '{{name}} is now {{position}} of {{total}}',
-  reorderHint: 'Hold and drag a site to reorder the list.',
   overflow: {
     title_one: '{{count}} favourite was left out',
     title_other: '{{count}} favourites were left out',

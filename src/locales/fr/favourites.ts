@@ -9,11 +9,10 @@ export const favourites = {
   moveUp: 'Monter',
   moveDown: 'Descendre',
   moved: '{{name}} est en position {{position}} sur {{total}}',
-  reorderHint: 'Maintenez un site et faites-le glisser pour le déplacer.',
   overflow: {
     title_one: '{{count}} favori n’a pas été gardé',
     title_other: '{{count}} favoris n’ont pas été gardés',
-    message: 'Votre compte est limité à {{max}} favoris. Il n’y avait plus de place pour :',
+    message: 'Votre compte est limité à {{max}} favoris. Il n’y avait plus de place pour :',
     dismiss: 'Compris',
   },
 };

@@ -1,13 +1,19 @@
 import type { en } from '../en';
+import { about } from './about';
+import { account } from './account';
 import { alerts } from './alerts';
 import { common, connection, time } from './common';
 import { conditions } from './conditions';
 import { disclaimer } from './disclaimer';
 import { favourites } from './favourites';
 import { location, map, nearby, search } from './map';
+import { notifications } from './notifications';
+import { signIn } from './signIn';
 import { directions, images, ratingGuide, site } from './site';
 
 export const fr: typeof en = {
+  about,
+  account,
   alerts,
   common,
   conditions,
@@ -19,8 +25,10 @@ export const fr: typeof en = {
   location,
   map,
   nearby,
+  notifications,
   ratingGuide,
   search,
+  signIn,
   site,
   time,
 };

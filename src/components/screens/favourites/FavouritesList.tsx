@@ -1,0 +1,75 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
+
+import type { Site } from '@/api/types';
+import { PullToRefresh } from '@/components/states/PullToRefresh';
+import { SPACING } from '@/constants/layout';
+import { useManualRefresh } from '@/hooks/useManualRefresh';
+import { reorderFavourites } from '@/stores/favouritesStore';
+
+import { FavouriteRow } from './FavouriteRow';
+import { OverflowNotice } from './OverflowNotice';
+
+const OPAQUE_DRAGGED_ROW = { opacity: 1 };
+
+export function FavouritesList({ sites }: { sites: Site[] }): ReactElement {
+  const { t } = useTranslation();
+  const { isRefreshing, refreshData } = useManualRefresh();
+  const isDragging = useSharedValue(false);
+
+  // On Android, the list's default pan gesture would also capture a pull to refresh.
+  const panGesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .manualActivation(true)
+        .onTouchesMove((_event, gestureState) => {
+          if (isDragging.get()) gestureState.activate();
+        }),
+    [isDragging],
+  );
+
+  function moveSite(fromIndex: number, toIndex: number): void {
+    reorderFavourites(reorderItems(sites, fromIndex, toIndex).map(({ id }) => id));
+    AccessibilityInfo.announceForAccessibility(
+      t('favourites.moved', {
+        name: sites[fromIndex]?.name,
+        position: toIndex + 1,
+        total: sites.length,
+      }),
+    );
+  }
+
+  return (
+    <ReorderableList
+      data={sites}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => (
+        <FavouriteRow site={item} index={index} rowCount={sites.length} onMove={moveSite} />
+      )}
+      ListHeaderComponent={<OverflowNotice style={styles.notice} />}
+      refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={refreshData} />}
+      contentContainerStyle={styles.list}
+      cellAnimations={OPAQUE_DRAGGED_ROW}
+      shouldUpdateActiveItem
+      panGesture={panGesture}
+      onDragStart={() => {
+        'worklet';
+        isDragging.set(true);
+      }}
+      onDragEnd={() => {
+        'worklet';
+        isDragging.set(false);
+      }}
+      onReorder={({ from, to }) => moveSite(from, to)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingBottom: SPACING.sm },
+  notice: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
+});

@@ -1,0 +1,42 @@
+export const signIn = {
+  title: 'Sign in',
+  email: {
+    title: 'No password needed',
+    intro: 'We’ll e-mail you a link. If you’re new, it also creates your account.',
+    label: 'E-mail address',
+    placeholder: 'name@example.org',
+    invalid: 'Enter an address like name@example.org.',
+    submit: 'Send me a link',
+    privacy: 'Your address is used only to sign you in.',
+  },
+  inbox: {
+    title: 'Check your inbox',
+    sentTo: 'We sent a sign-in link to',
+    hint: 'Open it on this phone within 15 minutes. Nothing there? Look in your spam folder.',
+    resend: 'Send the link again',
+    resendCountdown: 'Send again in {{seconds}} s',
+    changeEmail: 'Use another address',
+  },
+  paste: {
+    title: 'Paste a link',
+    introTitle: 'The link doesn’t open Limni?',
+    intro: 'In the e-mail, hold your finger on the link to copy it, then paste it here.',
+    label: 'Sign-in link',
+    placeholder: 'https://…',
+    invalid: 'This isn’t a sign-in link. Copy the whole link from the e-mail.',
+  },
+  verifying: 'Signing you in…',
+  signedIn: 'Signed in as {{email}}',
+  alreadySignedIn: 'Already signed in as {{email}}. Sign out first to change account.',
+  invalidLink: {
+    title: 'Link invalid, request a new one',
+    message: 'A link works once, and only for 15 minutes.',
+    action: 'Request a new link',
+  },
+  failedTitle: 'Couldn’t sign you in',
+  error: {
+    rateLimited: 'Too many attempts. Wait a few minutes, or use a link you already received.',
+    mailUnavailable: 'We couldn’t send the e-mail. Check the address, or try again in a moment.',
+    unreachable: 'Couldn’t reach Limni. Check your connection and try again.',
+  },
+};

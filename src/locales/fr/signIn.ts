@@ -1,0 +1,42 @@
+export const signIn = {
+  title: 'Se connecter',
+  email: {
+    title: 'Pas de mot de passe',
+    intro: 'Nous vous envoyons un lien par e-mail. La première fois, il crée aussi votre compte.',
+    label: 'Adresse e-mail',
+    placeholder: 'nom@example.org',
+    invalid: 'Saisissez une adresse comme nom@example.org.',
+    submit: 'Recevoir un lien',
+    privacy: 'Votre adresse sert uniquement à vous connecter.',
+  },
+  inbox: {
+    title: 'Consultez vos e-mails',
+    sentTo: 'Un lien de connexion a été envoyé à',
+    hint: 'Ouvrez-le sur ce téléphone dans les 15 minutes. Rien reçu ? Regardez dans les indésirables.',
+    resend: 'Renvoyer le lien',
+    resendCountdown: 'Renvoyer dans {{seconds}} s',
+    changeEmail: 'Changer d’adresse',
+  },
+  paste: {
+    title: 'Coller un lien',
+    introTitle: 'Le lien n’ouvre pas Limni ?',
+    intro: 'Dans l’e-mail, appuyez longuement sur le lien pour le copier, puis collez-le ici.',
+    label: 'Lien de connexion',
+    placeholder: 'https://…',
+    invalid: 'Ce n’est pas un lien de connexion. Copiez le lien entier depuis l’e-mail.',
+  },
+  verifying: 'Connexion en cours…',
+  signedIn: 'Session ouverte avec {{email}}',
+  alreadySignedIn: 'Session déjà ouverte avec {{email}}. Déconnectez-vous pour changer de compte.',
+  invalidLink: {
+    title: 'Lien invalide, demandez-en un nouveau',
+    message: 'Un lien ne sert qu’une fois et reste valable 15 minutes.',
+    action: 'Demander un nouveau lien',
+  },
+  failedTitle: 'Connexion impossible',
+  error: {
+    rateLimited: 'Trop de tentatives. Patientez quelques minutes, ou utilisez un lien déjà reçu.',
+    mailUnavailable: 'L’e-mail n’est pas parti. Vérifiez l’adresse, ou réessayez dans un instant.',
+    unreachable: 'Limni est injoignable. Vérifiez votre connexion et réessayez.',
+  },
+};

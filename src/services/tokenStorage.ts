@@ -1,0 +1,6 @@
+/** Encrypted storage for the session token. */
+export interface TokenStorage {
+  readToken(): Promise<string | null>;
+  writeToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}

@@ -1,0 +1,52 @@
+import { getProfile, useAccountSyncStore } from '@/stores/accountStore';
+import { useFavouritesStore } from '@/stores/favouritesStore';
+import { launchStores } from '@/stores/launchStores';
+
+import { enqueueOperation } from './accountQueue';
+import {
+  applyFetchedProfile,
+  revokeStoredToken,
+  runWithToken,
+  type AccountServices,
+} from './session';
+import { syncFavourites } from './syncFavourites';
+
+let queuedSync: Promise<void> | null = null;
+
+/**
+ * Syncs the favourites and the profile; when signed out, completes a sign-out made offline.
+ * Never rejects. Calls made before the sync starts share it.
+ */
+export function syncAccount(services: AccountServices): Promise<void> {
+  queuedSync ??= enqueueOperation(async () => {
+    queuedSync = null;
+    try {
+      await (getProfile() === null ? revokeStoredToken(services) : syncUserData(services));
+      useAccountSyncStore.setState({ hasFailed: false });
+    } catch {
+      useAccountSyncStore.setState({ hasFailed: true });
+    }
+  });
+  return queuedSync;
+}
+
+/** Syncs after each change to the favourites and each refresh. Returns the function that stops. */
+export function startAccountSync(services: AccountServices): () => void {
+  const unsubscribeFromFavourites = useFavouritesStore.subscribe(({ pendingChanges }) => {
+    if (pendingChanges.length > 0 && getProfile() !== null) void syncAccount(services);
+  });
+  // The sites are refreshed on foregrounding, on reconnection, on request and every 5 minutes.
+  const unsubscribeFromSites = launchStores.sites.subscribe(() => void syncAccount(services));
+
+  return () => {
+    unsubscribeFromFavourites();
+    unsubscribeFromSites();
+  };
+}
+
+async function syncUserData(services: AccountServices): Promise<void> {
+  await runWithToken(services, async (token) => {
+    await syncFavourites(services.accountApi, token);
+    applyFetchedProfile(await services.accountApi.fetchProfile(token));
+  });
+}
