@@ -1,4 +1,4 @@
-import { act, render } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import { App } from '@/app/App';
@@ -11,6 +11,11 @@ import { createFakeServices } from './fakes/fakeServices';
 /** Advances the fake clock and applies the resulting state updates. */
 export async function advanceTime(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime();
 }
 
 /** Renders one component inside the providers, with no navigator. Returns the fake services. */
