@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
+import { DESKTOP_VIEWPORT } from '../e2e/support/backOffice';
 import { createBaseConfig } from '../e2e/support/baseConfig';
 
 const VIEWPORTS = [
@@ -16,7 +17,23 @@ const variants = VIEWPORTS.flatMap((viewport) =>
   ),
 );
 
+const BACK_OFFICE_SPEC = 'backOffice.spec.ts';
+
+const backOfficeVariants = [DESKTOP_VIEWPORT, VIEWPORTS[1]].flatMap((viewport) =>
+  ['light', 'dark'].map((colorScheme) => ({
+    name: `back-office-${colorScheme}-${viewport.width}`,
+    testMatch: BACK_OFFICE_SPEC,
+    testIgnore: [],
+    use: { colorScheme, viewport },
+  })),
+);
+
 export default defineConfig({
   ...createBaseConfig({ isSeeded: true }),
-  projects: [...variants, { name: 'large-text', use: { locale: 'en', fontScale: 2 } }],
+  testIgnore: BACK_OFFICE_SPEC,
+  projects: [
+    ...variants,
+    ...backOfficeVariants,
+    { name: 'large-text', use: { locale: 'en', fontScale: 2 } },
+  ],
 });

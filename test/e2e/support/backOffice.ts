@@ -1,18 +1,21 @@
+import { pbkdf2Sync } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 
-import { OPERATOR_NAME, runServerModule } from './database';
+import { runSql } from './database';
 import { stack } from './stack';
 
-/** The seed's operator login. `addEditor` creates the same one in an unseeded database. */
+/** The seed's operator login. `insertEditor` creates the same one in an unseeded database. */
 const EDITOR = { email: 'operator@example.org', password: 'limni-dev-password' };
 
 export const BACK_OFFICE_URL = `${stack.apiUrl}/admin`;
 export const DESKTOP_VIEWPORT = { width: 1366, height: 850 };
 
-export function addEditor() {
-  runServerModule(
-    ['flask', '--app', 'limni', 'editors', 'add', EDITOR.email, '--organisation', OPERATOR_NAME],
-    `${EDITOR.password}\n${EDITOR.password}\n`,
+export function insertEditor() {
+  const digest = pbkdf2Sync(EDITOR.password, 'salt', 1, 32, 'sha256').toString('hex');
+  runSql(
+    `INSERT INTO editors (organisation_id, email, password_hash)
+      SELECT id, '${EDITOR.email}', 'pbkdf2:sha256:1$salt$${digest}' FROM organisations`,
   );
 }
 

@@ -40,6 +40,7 @@ export const BACK_OFFICE_TOURS: Record<string, Tour> = {
   webcams: createListTour('webcams'),
 
   async account(page, inspectPage) {
+    await page.goto(BACK_OFFICE_URL);
     await inspectPage('home');
     await page.goto(`${BACK_OFFICE_URL}/password`);
     await inspectPage('change-password');

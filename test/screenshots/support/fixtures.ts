@@ -43,10 +43,11 @@ export const test = base.extend({
       insets: viewport.height > 800 ? NOTCHED_INSETS : CLASSIC_INSETS,
     });
 
-    await provide(async (name: string) => {
+    await provide(async (name: string, { fullPage = false } = {}) => {
       if (fontScale !== 1) await page.evaluate(scaleFonts, fontScale);
       await page.waitForTimeout(TRANSITION_TIMEOUT_MS);
       await page.screenshot({
+        fullPage,
         path: path.join(PROJECT_DIRECTORY, 'screenshots', project.name, `${name}.png`),
       });
       const { violations } = await new AxeBuilder({ page }).analyze();

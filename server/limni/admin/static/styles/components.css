@@ -82,16 +82,22 @@
 }
 
 .counter {
-  display: grid;
-  grid-template-columns: 1fr auto;
+  display: flex;
+  flex-wrap: wrap;
   align-content: start;
+  justify-content: space-between;
   padding-block: 1rem;
   color: inherit;
   text-decoration: none;
 }
 
+.counter .figure-value {
+  font-size: clamp(1.625rem, 3vw, 2.125rem);
+  line-height: 2.5rem;
+}
+
 .counter .caption {
-  grid-column: 1 / -1;
+  width: 100%;
 }
 
 a.counter:hover {

@@ -14,7 +14,7 @@
   <td data-label="Source">
     <div>{{ row.organisation.name }} <p class="caption">{{ elements.render_last_change(row) }}</p></div>
   </td>
-  <td><div class="cluster">{{ alert_macros.render_status(row) }} {{ alert_macros.render_end_button(row) }}</div></td>
+  <td><div class="cluster flex-xl-nowrap">{{ alert_macros.render_status(row) }} {{ alert_macros.render_end_button(row) }}</div></td>
 {% endblock %}
 
 {% block empty_state %}
