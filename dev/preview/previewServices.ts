@@ -4,6 +4,7 @@ import type { Services } from '@/services/services';
 
 import { PreviewMapSurface } from './map/PreviewMapSurface';
 import { createPreviewBackgroundTask } from './previewBackgroundTask';
+import { previewGazetteer } from './previewGazetteer';
 import { previewLinks } from './previewLinks';
 import { previewLocation } from './previewLocation';
 import { previewNetwork } from './previewNetwork';
@@ -28,7 +29,7 @@ export const previewServices: Services = {
     appVersion: appConfig.expo.version,
     disclaimerVersion: appConfig.expo.extra.disclaimerVersion,
   },
-  gazetteer: { readText: async () => '' },
+  gazetteer: previewGazetteer,
   links: previewLinks,
   location: previewLocation,
   map: { Surface: PreviewMapSurface },

@@ -2,6 +2,7 @@ import { extent } from 'd3-array';
 
 import type { Position } from '@/api/types';
 
+import { clampValue } from './clampValue';
 import { offsetPosition, projectPosition, unprojectPoint, type Bounds } from './geography';
 
 export interface Size {
@@ -77,8 +78,4 @@ export function getViewportBounds(viewport: Viewport, padding: Padding): Bounds 
   const northWest = offsetPosition(center, topLeft, zoom);
   const southEast = offsetPosition(center, bottomRight, zoom);
   return { west: northWest.lon, south: southEast.lat, east: southEast.lon, north: northWest.lat };
-}
-
-function clampValue(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
 }

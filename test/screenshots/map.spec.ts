@@ -42,7 +42,7 @@ test('map location and nearby list', async ({ page, context, t, captureScreen })
   await getMarker(page, t('map.cluster', { count: 2 }))
     .first()
     .dispatchEvent('click');
-  await captureScreen('map-full-zoom');
+  await captureScreen('map-cluster-opened');
 
   await pressButton(page, t('map.showList'));
   await captureScreen('nearby-loaded');

@@ -14,7 +14,8 @@ export const darkPalette: Palette = {
   accentTone: { background: '#10303f', text: '#8ed2f8' },
   danger: '#fca5a5',
   toast: { background: '#2c3a55', text: '#ffffff', action: '#8ed2f8' },
-  shadow: '0 2px 10px rgba(0, 0, 0, 0.6)',
+  // A shadow alone does not show on the dark map, so a faint outline comes first.
+  shadow: '0 0 0 1px rgba(255, 255, 255, 0.12), 0 2px 10px rgba(0, 0, 0, 0.6)',
   scrim: 'rgba(0, 0, 0, 0.7)',
   rating: {
     GOOD: { solid: '#15803d', onSolid: '#ffffff', background: '#12321e', text: '#86efac' },

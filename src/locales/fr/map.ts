@@ -22,7 +22,7 @@ export const map = {
 
 export const nearby = {
   nearUser: 'Autour de vous',
-  nearMapCenter: 'Près du centre de la carte',
+  nearMapCenter: 'Au centre de la carte',
   nearTown: '{{town}} et environs',
   useMyPosition: 'Trier depuis ma position',
   filterLabel: 'Sites à afficher',

@@ -39,9 +39,8 @@ export function MapOverlay({
   return (
     <>
       <MapStatus sites={sites} camera={camera} />
-      <View testID="clear-area" style={styles.clearArea} onLayout={camera.handleClearAreaLayout}>
-        <MapControls {...locateControl} />
-      </View>
+      <View testID="clear-area" style={styles.clearArea} onLayout={camera.handleClearAreaLayout} />
+      <MapControls {...locateControl} />
       {cardContent && <FloatingCard>{cardContent}</FloatingCard>}
       <View style={[styles.spacer, { height: CREDITS_CLEARANCE + snackbarHeight }]} />
     </>
@@ -49,11 +48,6 @@ export function MapOverlay({
 }
 
 const styles = StyleSheet.create({
-  clearArea: {
-    flexGrow: 1,
-    justifyContent: 'flex-end',
-    paddingTop: SPACING.xs,
-    pointerEvents: 'box-none',
-  },
+  clearArea: { flexGrow: 1, minHeight: SPACING.xs, pointerEvents: 'none' },
   spacer: { pointerEvents: 'none' },
 });

@@ -57,7 +57,7 @@ export function SitePreview({ site, onOpen, onClose }: SitePreviewProps): ReactE
         <IconBadge
           icon="close"
           size={28}
-          tone={{ background: palette.floating, text: palette.textPrimary }}
+          tone={{ background: palette.scrim, text: palette.toast.text }}
         />
       </Touchable>
     </View>
