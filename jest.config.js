@@ -26,6 +26,8 @@ function createProject(platform) {
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     moduleNameMapper: {
+      // jest-expo would follow the types-only entry in tsconfig.json's paths.
+      '^react-native-swiper-flatlist$': require.resolve('react-native-swiper-flatlist'),
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@(assets|dev|test)/(.*)$': '<rootDir>/$1/$2',
     },

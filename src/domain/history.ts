@@ -1,4 +1,4 @@
-import { bisector, greatest, least } from 'd3-array';
+import { bisector, greatest, least, pairs } from 'd3-array';
 
 import type { Reading } from '@/api/types';
 
@@ -26,7 +26,7 @@ export const PERIOD_DURATIONS_MS: Record<HistoryPeriod, number> = {
 };
 
 /** Readings further apart than this are not joined by a line. */
-export const MAX_JOINED_GAP_MS = 2 * HOUR_MS;
+const MAX_JOINED_GAP_MS = 2 * HOUR_MS;
 
 const timeBisector = bisector((point: HistoryPoint) => point.time);
 
@@ -66,6 +66,16 @@ export function summariseHistory(points: readonly HistoryPoint[]): HistorySummar
 /** Returns the segments of consecutive points that one line may join. */
 export function splitAtGaps(points: readonly HistoryPoint[]): HistoryPoint[][] {
   return splitPoints(points, (previous, next) => next.time - previous.time > MAX_JOINED_GAP_MS);
+}
+
+/** Returns the start and end time of each gap, including one at either end of the period. */
+export function listGaps(
+  points: readonly HistoryPoint[],
+  startTime: number,
+  endTime: number,
+): [number, number][] {
+  const times = [startTime, ...points.map(({ time }) => time), endTime];
+  return pairs(times).filter(([previous, next]) => next - previous > MAX_JOINED_GAP_MS);
 }
 
 /**

@@ -2,7 +2,7 @@ import type { Measure, Reading } from '@/api/types';
 
 import { HOUR_MS } from './time';
 
-const STALE_AGE_MS = 3 * HOUR_MS;
+export const STALE_AGE_MS = 3 * HOUR_MS;
 /** Data older than this supports no verdict. */
 export const EXPIRY_AGE_MS = 6 * HOUR_MS;
 

@@ -45,7 +45,7 @@ export function useSiteHistory(site: Site, measure: Measure, period: HistoryPeri
 
   const isPartial = resource.data === null && weekEntry.data !== null;
   const { data: history, fetchedAt } = isPartial ? weekEntry : resource;
-  const data = usePeriodPoints(history, site, measure, period);
+  const data = usePeriodPoints(history, site, measure, isPartial ? '7d' : period);
   return { ...resource, data, fetchedAt, isPartial };
 }
 

@@ -33,13 +33,14 @@ export function useCachedEntry<Data>(
 }
 
 /**
- * Returns an entry and keeps it younger than `maxAgeMs` while the screen is focused.
+ * Returns an entry and keeps it younger than `maxAgeMs` while the screen is focused; a null
+ * `maxAgeMs` suspends those requests.
  * A failure shows the retry snackbar if there is cached data; otherwise the screen shows `error`.
  */
 export function useSiteResource<Data>(
   cache: ResourceCache<Data>,
   id: string | null,
-  maxAgeMs: number,
+  maxAgeMs: number | null,
 ): SiteResource<Data> {
   const { t } = useTranslation();
   const { siteApi } = useServices();
@@ -54,7 +55,8 @@ export function useSiteResource<Data>(
 
   // `now` changes on each clock tick and on each response to a launch request.
   useEffect(() => {
-    if (isFocused && id !== null) void cache.refreshEntry(siteApi, id, maxAgeMs);
+    if (!isFocused || id === null || maxAgeMs === null) return;
+    void cache.refreshEntry(siteApi, id, maxAgeMs);
   }, [cache, siteApi, id, maxAgeMs, isFocused, now]);
 
   // Offline, the banner and the launch data's snackbar already report the failure.

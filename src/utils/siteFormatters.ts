@@ -23,11 +23,15 @@ export interface SiteFormatters {
   formatForecastDay(time: number, now: number): string;
   /** "18°", or a dash for null. */
   formatTemperature(degreesCelsius: number | null): string;
+  /** "12 km/h", or a dash for null. */
+  formatWindSpeed(kilometresPerHour: number | null): string;
+  /** "8.5 mm", or a dash for null. */
+  formatPrecipitation(millimetres: number | null): string;
   /** "34 min" or "1 h 5 min" */
   formatDuration(durationSeconds: number): string;
 }
 
-export const MISSING_VALUE = '–';
+const MISSING_VALUE = '–';
 
 export function createSiteFormatters(
   t: TFunction,
@@ -40,6 +44,10 @@ export function createSiteFormatters(
     '7d': new Intl.DateTimeFormat(locale, { weekday: 'short', day: 'numeric' }),
     '30d': new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short' }),
   };
+
+  function formatOptional(value: number | null, decimalCount: number, suffix: string): string {
+    return value === null ? MISSING_VALUE : formatNumber(value, decimalCount) + suffix;
+  }
 
   return {
     formatBandLabel(band) {
@@ -88,9 +96,9 @@ export function createSiteFormatters(
       return capitaliseFirstLetter(weekdayFormat.format(time));
     },
 
-    formatTemperature(degreesCelsius) {
-      return degreesCelsius === null ? MISSING_VALUE : `${formatNumber(degreesCelsius, 0)}°`;
-    },
+    formatTemperature: (degreesCelsius) => formatOptional(degreesCelsius, 0, '°'),
+    formatWindSpeed: (kilometresPerHour) => formatOptional(kilometresPerHour, 0, ' km/h'),
+    formatPrecipitation: (millimetres) => formatOptional(millimetres, 1, ' mm'),
 
     formatDuration(durationSeconds) {
       const totalMinutes = Math.max(1, Math.round(durationSeconds / 60));

@@ -3,6 +3,7 @@ import { Circle, Rect, Svg } from 'react-native-svg';
 
 import type { Band } from '@/api/types';
 import { usePalette } from '@/context/ThemeContext';
+import { clampValue } from '@/domain/clampValue';
 
 import { layOutBands } from './geometry/bandLayout';
 
@@ -40,7 +41,7 @@ export function BandBar({ bands, value, width }: BandBarProps): ReactElement {
       ))}
       {layout.valueOffset !== null && (
         <Circle
-          cx={Math.min(Math.max(layout.valueOffset, HEIGHT / 2), width - HEIGHT / 2)}
+          cx={clampValue(layout.valueOffset, HEIGHT / 2, width - HEIGHT / 2)}
           cy={HEIGHT / 2}
           r={MARKER_RADIUS}
           fill={palette.textPrimary}

@@ -38,13 +38,14 @@ export const site = {
     unbounded: 'any value',
     unrated: 'Not rated',
     caveat: {
-      ALERT: 'The alert sets the rating, not the colours below.',
-      ALERTS_UNAVAILABLE: 'A closure could be in force. The colours below are not a rating.',
+      ALERT: 'It applies whatever the chart below shows.',
+      ALERTS_UNAVAILABLE: 'A closure could be in force. The chart below is not a rating.',
     },
   },
   ranges: {
     chartLabel: 'Practice ranges',
     currentValue: 'Now {{value}}',
+    staleValue: '{{value}} · {{age}}',
     margin: {
       belowUpperLimit: '{{distance}} below the upper limit',
       aboveLowerLimit: '{{distance}} above the lower limit',
@@ -80,7 +81,7 @@ export const site = {
     },
     partial: 'Only 7 days are saved on this phone. Connect to see all 30.',
     emptyTitle: 'No readings in {{period}}',
-    emptyMessage: 'The gauge sent nothing in this period.',
+    emptyMessage: 'Try another period, or pull down to refresh.',
     failedTitle: 'History couldn’t be loaded',
   },
   info: {
@@ -118,7 +119,7 @@ export const site = {
       THUNDERSTORM: 'Thunderstorm',
       UNKNOWN: 'Sky not reported',
     },
-    issued: 'Weather from {{time}}',
+    captured: 'Weather from {{time}}',
     outOfDate: 'Out of date',
     wind: 'Wind',
     precipitation: 'Precipitation',
@@ -178,17 +179,14 @@ export const ratingGuide = {
 };
 
 export const directions = {
-  locating: 'Finding your position…',
-  routing: 'Finding a route…',
   chooseStartTitle: 'Choose a start point',
   chooseStartMessage: 'Tap the map, or search for a place.',
-  noPositionMessage: 'Limni doesn’t have your position. Tap the map, or search for a place.',
   searchStart: 'Search for a start point',
   changeStart: 'Change start point',
   start: 'Start point',
   fromUser: 'By car, from your position',
   fromMapPoint: 'By car, from the point on the map',
-  fromPlace: 'By car, from {{name}}',
+  fromSearchResult: 'By car, from {{name}}',
   credit: 'Route data © OpenStreetMap contributors',
   minutes: '{{minutes}} min',
   hoursAndMinutes: '{{hours}} h {{minutes}} min',

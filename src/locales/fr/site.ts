@@ -38,13 +38,14 @@ export const site = {
     unbounded: 'toute valeur',
     unrated: 'Non évalué',
     caveat: {
-      ALERT: 'L’alerte l’emporte sur les couleurs ci-dessous.',
-      ALERTS_UNAVAILABLE: 'Le site est peut-être fermé. Ne vous fiez pas aux couleurs ci-dessous.',
+      ALERT: 'Elle s’applique quoi qu’indique le graphique.',
+      ALERTS_UNAVAILABLE: 'Le site est peut-être fermé. Ne vous fiez pas au seul graphique.',
     },
   },
   ranges: {
     chartLabel: 'Plages de pratique',
     currentValue: 'Actuel : {{value}}',
+    staleValue: '{{value}} · {{age}}',
     margin: {
       belowUpperLimit: '{{distance}} sous la limite haute',
       aboveLowerLimit: '{{distance}} au-dessus de la limite basse',
@@ -80,7 +81,7 @@ export const site = {
     },
     partial: 'Seuls 7 jours sont enregistrés sur ce téléphone. Connectez-vous pour voir les 30.',
     emptyTitle: 'Aucune mesure sur {{period}}',
-    emptyMessage: 'La station n’a rien transmis sur cette période.',
+    emptyMessage: 'Essayez une autre période ou tirez pour actualiser.',
     failedTitle: 'Impossible de charger l’historique',
   },
   info: {
@@ -118,7 +119,7 @@ export const site = {
       THUNDERSTORM: 'Orage',
       UNKNOWN: 'Ciel non renseigné',
     },
-    issued: 'Bulletin : {{time}}',
+    captured: 'Bulletin : {{time}}',
     outOfDate: 'Bulletin ancien',
     wind: 'Vent',
     precipitation: 'Précipitations',
@@ -180,17 +181,14 @@ export const ratingGuide = {
 };
 
 export const directions = {
-  locating: 'Recherche de votre position…',
-  routing: 'Calcul de l’itinéraire…',
   chooseStartTitle: 'Choisissez un point de départ',
   chooseStartMessage: 'Touchez la carte ou cherchez un lieu.',
-  noPositionMessage: 'Limni n’a pas votre position. Touchez la carte ou cherchez un lieu.',
   searchStart: 'Chercher un point de départ',
   changeStart: 'Changer de départ',
   start: 'Point de départ',
   fromUser: 'En voiture, depuis votre position',
   fromMapPoint: 'En voiture, depuis le point choisi',
-  fromPlace: 'En voiture, depuis {{name}}',
+  fromSearchResult: 'En voiture, depuis {{name}}',
   credit: 'Itinéraire © les contributeurs d’OpenStreetMap',
   minutes: '{{minutes}} min',
   hoursAndMinutes: '{{hours}} h {{minutes}} min',

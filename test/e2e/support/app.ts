@@ -29,6 +29,11 @@ export function openSite(page: Page, siteId: string) {
   return openApp(page, { link: `limni://sites/${siteId}` });
 }
 
+/** Sends a site's link to the running app. */
+export async function followSiteLink(page: Page, siteId: string) {
+  await page.evaluate((id) => (location.hash = `limni://sites/${id}`), siteId);
+}
+
 export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name }).click();
 }

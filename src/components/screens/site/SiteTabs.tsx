@@ -9,8 +9,15 @@ import { AppText } from '@/components/text/AppText';
 import { COMPACT_MAX_FONT_SCALE, SPACING } from '@/constants/layout';
 import { usePalette } from '@/context/ThemeContext';
 
+import { AccessTab } from './access/AccessTab';
+import { HistoryTab } from './history/HistoryTab';
+import { InfoTab } from './info/InfoTab';
 import { NowTab } from './now/NowTab';
+import { RangesTab } from './ranges/RangesTab';
 import type { SiteTabName, SiteTabParamList } from './siteTabParams';
+import { useActivityChoice } from './useActivityChoice';
+import { WeatherTab } from './weather/WeatherTab';
+import { WebcamTab } from './webcam/WebcamTab';
 
 interface SiteTabsProps {
   site: Site;
@@ -24,6 +31,8 @@ export function SiteTabs({ site, onTabFocus }: SiteTabsProps): ReactElement {
   const palette = usePalette();
   const { width } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
+  const choice = useActivityChoice(site);
+  const { webcamId } = site;
 
   return (
     <Tab.Navigator
@@ -41,6 +50,7 @@ export function SiteTabs({ site, onTabFocus }: SiteTabsProps): ReactElement {
         tabBarInactiveTintColor: palette.textSecondary,
         tabBarPressColor: palette.separator,
         tabBarStyle: [styles.tabBar, { borderBottomColor: palette.separator }],
+        tabBarContentContainerStyle: styles.tabs,
         tabBarItemStyle: styles.tab,
         tabBarIndicatorStyle: styles.indicator,
         tabBarLabel: ({ color }) => (
@@ -51,12 +61,21 @@ export function SiteTabs({ site, onTabFocus }: SiteTabsProps): ReactElement {
       })}
     >
       <Tab.Screen name="Now">{() => <NowTab site={site} />}</Tab.Screen>
+      <Tab.Screen name="Ranges">{() => <RangesTab choice={choice} />}</Tab.Screen>
+      <Tab.Screen name="History">{() => <HistoryTab site={site} choice={choice} />}</Tab.Screen>
+      <Tab.Screen name="Info">{() => <InfoTab site={site} />}</Tab.Screen>
+      <Tab.Screen name="Access">{() => <AccessTab site={site} />}</Tab.Screen>
+      <Tab.Screen name="Weather">{() => <WeatherTab siteId={site.id} />}</Tab.Screen>
+      {webcamId !== null && (
+        <Tab.Screen name="Webcam">{() => <WebcamTab webcamId={webcamId} />}</Tab.Screen>
+      )}
     </Tab.Navigator>
   );
 }
 
 const styles = StyleSheet.create({
   tabBar: { borderBottomWidth: 1, elevation: 0 },
-  tab: { width: 'auto', paddingHorizontal: SPACING.lg },
+  tab: { width: 'auto', paddingHorizontal: SPACING.md },
+  tabs: { paddingHorizontal: SPACING.xs },
   indicator: { height: 3, borderTopLeftRadius: 3, borderTopRightRadius: 3 },
 });

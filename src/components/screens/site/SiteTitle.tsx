@@ -5,12 +5,18 @@ import { StyleSheet, View } from 'react-native';
 import type { Site } from '@/api/types';
 import { AppText } from '@/components/text/AppText';
 import { COMPACT_MAX_FONT_SCALE, SPACING } from '@/constants/layout';
+import { getDistanceMeters } from '@/domain/geography';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useUserPosition } from '@/stores/userPositionStore';
 
 import { useSiteLayout } from './useSiteLayout';
 
 export function SiteTitle({ site }: { site: Site }): ReactElement {
   const { t } = useTranslation();
+  const { formatDistance } = useFormatters();
   const { isCompact } = useSiteLayout();
+  const userPosition = useUserPosition();
+  const distance = userPosition && formatDistance(getDistanceMeters(userPosition, site));
 
   return (
     <View style={[styles.titles, { paddingTop: isCompact ? SPACING.md : SPACING.lg }]}>
@@ -25,6 +31,7 @@ export function SiteTitle({ site }: { site: Site }): ReactElement {
       {!isCompact && (
         <AppText variant="bodySmall" secondary>
           {t(`conditions.siteKind.${site.kind}`)}
+          {distance !== null && ` · ${t('site.distanceFromUser', { distance })}`}
         </AppText>
       )}
     </View>

@@ -1,0 +1,139 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Circle, Line, Svg } from 'react-native-svg';
+
+import { SPACING } from '@/constants/layout';
+import { usePalette } from '@/context/ThemeContext';
+import { findNearestPoint, type HistoryPeriod, type HistoryPoint } from '@/domain/history';
+import { useFormatters } from '@/hooks/useFormatters';
+
+import { ChartText, estimateTextWidth, useChartFontScale } from './ChartText';
+import {
+  buildHistoryGeometry,
+  computeSeriesDomain,
+  type HistoryGeometry,
+  type HistorySeries,
+} from './geometry/historyGeometry';
+import { HistoryPlot, PLOT_END_PADDING } from './HistoryPlot';
+import { ValueAxis } from './ValueAxis';
+
+interface HistoryChartProps {
+  series: HistorySeries;
+  period: HistoryPeriod;
+  width: number;
+  plotHeight: number;
+  /** What a screen reader announces in place of the chart. */
+  description: string;
+  selectedPoint: HistoryPoint | null;
+  /** Reports the point under the finger, then null when the finger lifts. */
+  onSelectPoint: (point: HistoryPoint | null) => void;
+}
+
+const LABEL_HEIGHT = 18;
+/** Below the pager's touch slop (8 dp on Android, 10 pt on iOS), so the chart activates first. */
+const SCRUB_ACTIVATION_DISTANCE = 4;
+/** A vertical drag beyond this scrolls the page instead. */
+const SCROLL_DISTANCE = 12;
+
+export function HistoryChart({
+  series,
+  period,
+  width,
+  plotHeight,
+  description,
+  selectedPoint,
+  onSelectPoint,
+}: HistoryChartProps): ReactElement {
+  const { formatValue } = useFormatters();
+  const fontScale = useChartFontScale();
+
+  const formatTick = (value: number) => formatValue(value, series.measure);
+  const limitLabels = computeSeriesDomain(series).map(formatTick);
+  const axisWidth = estimateTextWidth(limitLabels, fontScale) + SPACING.sm;
+  const geometry = buildHistoryGeometry(series, {
+    width: width - axisWidth - PLOT_END_PADDING,
+    height: plotHeight,
+    labelHeight: LABEL_HEIGHT * fontScale,
+  });
+  const markedPoint = selectedPoint ?? series.points.at(-1);
+
+  const selectPointAt = ({ x }: { x: number }) =>
+    onSelectPoint(findNearestPoint(series.points, geometry.xScale.invert(x)));
+  const scrubGesture = Gesture.Pan()
+    .withTestId('history-scrub')
+    .runOnJS(true)
+    .activeOffsetX([-SCRUB_ACTIVATION_DISTANCE, SCRUB_ACTIVATION_DISTANCE])
+    .failOffsetY([-SCROLL_DISTANCE, SCROLL_DISTANCE])
+    .onBegin(selectPointAt)
+    .onUpdate(selectPointAt)
+    .onFinalize(() => onSelectPoint(null));
+
+  return (
+    <View accessible role="img" aria-label={description}>
+      <ValueAxis ticks={geometry.valueTicks} width={axisWidth} formatTick={formatTick} />
+      <GestureDetector gesture={scrubGesture}>
+        <View style={{ marginLeft: axisWidth }}>
+          <HistoryPlot geometry={geometry} />
+          {markedPoint && (
+            <PointMarker geometry={geometry} point={markedPoint} hasRule={selectedPoint !== null} />
+          )}
+          <TimeAxis geometry={geometry} period={period} />
+        </View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+interface PointMarkerProps {
+  geometry: HistoryGeometry;
+  point: HistoryPoint;
+  hasRule: boolean;
+}
+
+function PointMarker({ geometry, point, hasRule }: PointMarkerProps): ReactElement {
+  const { accent, background } = usePalette();
+  const { width, height, xScale, yScale } = geometry;
+  const x = xScale(point.time);
+  return (
+    <Svg width={width + PLOT_END_PADDING} height={height} style={styles.overlay}>
+      {hasRule && <Line x1={x} x2={x} y2={height} stroke={accent} strokeWidth={1.5} />}
+      <Circle
+        cx={x}
+        cy={yScale(point.value)}
+        r={6}
+        fill={accent}
+        stroke={background}
+        strokeWidth={2}
+      />
+    </Svg>
+  );
+}
+
+interface TimeAxisProps {
+  geometry: HistoryGeometry;
+  period: HistoryPeriod;
+}
+
+const TIME_LABEL_WIDTH = 96;
+
+function TimeAxis({ geometry, period }: TimeAxisProps): ReactElement {
+  const { formatTimeTick } = useFormatters();
+  return (
+    <View style={{ height: geometry.labelHeight + SPACING.xs }}>
+      {geometry.tickTimes.map((time) => (
+        <ChartText
+          key={time}
+          style={[styles.timeLabel, { left: geometry.xScale(time) - TIME_LABEL_WIDTH / 2 }]}
+        >
+          {formatTimeTick(time, period)}
+        </ChartText>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute' },
+  timeLabel: { position: 'absolute', bottom: 0, width: TIME_LABEL_WIDTH, textAlign: 'center' },
+});

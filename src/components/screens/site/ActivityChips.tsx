@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ChoiceChip } from '@/components/buttons/ChoiceChip';
+import { ACTIVITY_ICONS } from '@/constants/icons';
+import { SPACING } from '@/constants/layout';
+
+import type { ActivityChoice } from './useActivityChoice';
+
+/** The chips wrap, because a row that scrolls sideways would compete with the tab pager. */
+export function ActivityChips({ choice }: { choice: ActivityChoice }): ReactElement | null {
+  const { t } = useTranslation();
+  if (choice.activities.length < 2) return null;
+  return (
+    <View role="radiogroup" aria-label={t('conditions.activitySelector')} style={styles.chips}>
+      {choice.activities.map((activity) => (
+        <ChoiceChip
+          key={activity}
+          label={t(`conditions.activity.${activity}`)}
+          icon={ACTIVITY_ICONS[activity]}
+          selected={activity === choice.assessment?.activity}
+          onPress={() => choice.chooseActivity(activity)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+    marginVertical: -SPACING.xs,
+  },
+});

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/text/AppText';
+
+export function SectionHeading({ children }: { children: string }): ReactElement {
+  return (
+    <AppText variant="subheading" role="heading">
+      {children}
+    </AppText>
+  );
+}
