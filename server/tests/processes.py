@@ -1,5 +1,6 @@
-"""Runs the API in gunicorn, with the production configuration, on a free loopback port."""
+"""Servers on free loopback ports, for tests and benchmarks."""
 
+import logging
 import os
 import socket
 import subprocess
@@ -8,9 +9,12 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
 from pathlib import Path
+from threading import Thread
 
 import httpx
+from werkzeug.serving import make_server
 
+from dev.upstreams.app import create_stub_app
 from limni.config import Settings
 from tests.settings import REQUIRED_SETTINGS
 
@@ -37,6 +41,7 @@ def build_environment(**overrides: str) -> dict[str, str]:
 
 @contextmanager
 def run_gunicorn(environment: dict[str, str], *arguments: str) -> Iterator[RunningServer]:
+    """Run the API with its production configuration, unless `arguments` name another."""
     with socket.create_server(("127.0.0.1", 0)) as listener:
         url = f"http://127.0.0.1:{listener.getsockname()[1]}"
         options = ["--bind", f"fd://{listener.fileno()}", "--log-level", "warning"]
@@ -53,3 +58,17 @@ def run_gunicorn(environment: dict[str, str], *arguments: str) -> Iterator[Runni
             yield RunningServer(url, process.pid)
         finally:
             process.terminate()
+
+
+@contextmanager
+def serve_stub_upstreams(settings: Settings) -> Iterator[None]:
+    """Serve the weather and routing stubs from a thread, and point `settings` at them."""
+    logging.getLogger("werkzeug").setLevel(logging.WARNING)
+    with make_server("127.0.0.1", 0, create_stub_app()) as server:
+        settings.weather_url = f"http://127.0.0.1:{server.port}/weather"
+        settings.routing_url = f"http://127.0.0.1:{server.port}/routing"
+        Thread(target=server.serve_forever).start()
+        try:
+            yield
+        finally:
+            server.shutdown()
