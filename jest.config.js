@@ -3,6 +3,7 @@ process.env.TZ = 'Europe/Paris';
 // Packages that are published as ES modules, JSX or TypeScript.
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
+  '@notifee',
   '@react-native',
   '@react-navigation',
   'standard-navigation',

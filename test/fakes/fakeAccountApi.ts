@@ -17,6 +17,10 @@ export function buildProfile(overrides: Partial<UserProfile> = {}): UserProfile 
   };
 }
 
+export function buildSiteIds(count: number) {
+  return Array.from({ length: count }, (_, index) => `other-site-${index}`);
+}
+
 export function buildFavourites(siteIds: string[]) {
   return siteIds.map((siteId) => ({ siteId, addedAt: buildTimestamp(-24) }));
 }

@@ -24,5 +24,5 @@ export function LandscapeCard({
 
 const styles = StyleSheet.create({
   card: { overflow: 'hidden' },
-  banner: { height: 168, margin: -SPACING.lg, marginBottom: SPACING.sm },
+  banner: { height: 184, margin: -SPACING.lg, marginBottom: SPACING.sm },
 });

@@ -2,11 +2,11 @@ export const notifications = {
   title: 'Notifications',
   alerts: {
     title: 'Alerts on favourites',
-    description: 'Closures, water releases, pollution and works.',
+    description: 'Closures, releases, works and more',
   },
   practicable: {
     title: 'A favourite turns Good',
-    description: '{{activity}}, at most once a day per site.',
+    description: '{{activity}}, once a day per site',
   },
   delayWarning: 'A notification can arrive hours late. Always open Limni before you set out.',
   blocked: 'This phone blocks Limni’s notifications.',

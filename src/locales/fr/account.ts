@@ -3,7 +3,7 @@ export const account = {
   invitation: {
     title: 'Gardez un œil sur l’eau',
     alerts: 'Recevez les nouvelles alertes de vos favoris',
-    practicable: 'Sachez quand l’un d’eux redevient praticable',
+    practicable: 'Sachez quand l’un d’eux devient favorable',
     sync: 'Retrouvez vos favoris sur tous vos appareils',
   },
   sync: {

@@ -2,11 +2,11 @@ export const notifications = {
   title: 'Notifications',
   alerts: {
     title: 'Alertes sur les favoris',
-    description: 'Fermetures, lâchers d’eau, pollutions et travaux.',
+    description: 'Fermetures, lâchers d’eau, travaux…',
   },
   practicable: {
-    title: 'Un favori devient praticable',
-    description: '{{activity}}, une fois par jour et par site au plus.',
+    title: 'Un favori devient favorable',
+    description: '{{activity}}, une fois par jour et par site',
   },
   delayWarning:
     'Une notification peut avoir des heures de retard. Ouvrez toujours Limni avant de partir.',
@@ -16,7 +16,8 @@ export const notifications = {
   saveFailed: 'Réglage non enregistré. Vérifiez votre connexion et réessayez.',
   alertTitle: '{{type}} : {{title}}',
   reading: '{{quantity}} à {{time}}',
-  goodBody: '{{activity}} : bonnes conditions, {{reading}}. Vérifiez à nouveau avant de partir.',
+  goodBody:
+    '{{activity}} : conditions favorables, {{reading}}. Vérifiez à nouveau avant de partir.',
   signedOutTitle: 'Les notifications sont interrompues',
   signedOutBody: 'Votre session a pris fin. Reconnectez-vous pour suivre vos favoris.',
 };

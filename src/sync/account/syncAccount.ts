@@ -30,8 +30,9 @@ export function syncAccount(services: AccountServices): Promise<void> {
   return queuedSync;
 }
 
-/** Syncs after each change to the favourites and each refresh. Returns the function that stops. */
+/** Syncs now, on each favourites change and on each refresh. Returns the function that stops. */
 export function startAccountSync(services: AccountServices): () => void {
+  void syncAccount(services);
   const unsubscribeFromFavourites = useFavouritesStore.subscribe(({ pendingChanges }) => {
     if (pendingChanges.length > 0 && getProfile() !== null) void syncAccount(services);
   });

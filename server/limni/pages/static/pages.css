@@ -12,7 +12,7 @@
 
 [hidden] { display: none !important; }
 
-body { display: flex; flex-direction: column; align-items: center; justify-content: space-between; min-height: 100svh; background: var(--background); color: var(--text-secondary); font: 1rem/1.45 Roboto, system-ui, sans-serif; overflow-wrap: anywhere; }
+body { display: flex; flex-direction: column; align-items: center; justify-content: space-between; min-height: 100svh; background: var(--background); color: var(--text-secondary); font: 1rem/1.45 Roboto, -apple-system, 'Segoe UI', Arial, sans-serif; overflow-wrap: anywhere; }
 
 main, footer { width: 100%; }
 

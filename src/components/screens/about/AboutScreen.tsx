@@ -63,13 +63,13 @@ export function AboutScreen(): ReactElement {
           <DataAge />
         </SettingsSection>
         <SettingsSection title={t('about.levels.title')}>
-          {LEVEL_TOPICS.map(renderTopic)}
+          <View style={styles.topics}>{LEVEL_TOPICS.map(renderTopic)}</View>
         </SettingsSection>
         <SettingsSection title={t('about.safetyTitle')}>
           <SafetyNotice />
         </SettingsSection>
         <SettingsSection title={t('about.privacy.title')}>
-          {PRIVACY_TOPICS.map(renderTopic)}
+          <View style={styles.topics}>{PRIVACY_TOPICS.map(renderTopic)}</View>
         </SettingsSection>
         <SettingsSection title={t('about.credits.title')}>
           <Credits />
@@ -81,6 +81,7 @@ export function AboutScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.xxl, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  topics: { gap: SPACING.lg },
   identity: {
     flexDirection: 'row',
     flexWrap: 'wrap',

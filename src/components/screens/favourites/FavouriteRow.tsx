@@ -42,6 +42,7 @@ export function FavouriteRow({ site, index, rowCount, onMove }: FavouriteRowProp
 
   return (
     <View
+      testID="favourite-row"
       style={[
         styles.row,
         isDragged && { backgroundColor: palette.floating, boxShadow: palette.shadow },

@@ -32,4 +32,6 @@ export function FavouritesScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ emptyContent: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  emptyContent: { flexGrow: 1, width: '100%', maxWidth: 310, alignSelf: 'center' },
+});

@@ -39,6 +39,7 @@ export function SignInScreen(): ReactElement {
           <InboxNotice email={email} />
           <View style={styles.actions}>
             <Button
+              variant="secondary"
               icon="content-paste"
               label={t('signIn.paste.title')}
               onPress={() => navigation.navigate('PasteLink')}
