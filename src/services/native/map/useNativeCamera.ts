@@ -38,10 +38,13 @@ export function useNativeCamera(
     mapRef.current?.animateToRegion(convertToRegion(camera, sizeRef.current), duration);
   }
 
-  /** A map ignores moves until it is ready, so the last one waits. */
+  /**
+   * A map ignores moves until it is ready, and Android's becomes ready again each time that its
+   * screen is uncovered. The target therefore stays pending until the camera has moved.
+   */
   function moveCamera(target: CameraTarget): void {
+    pendingTargetRef.current = target;
     if (isReadyRef.current) animateCamera(fitCamera(target, sizeRef.current, CAMERA_LIMITS));
-    else pendingTargetRef.current = target;
   }
 
   useImperativeHandle(ref, () => ({ moveCamera }));
@@ -59,11 +62,13 @@ export function useNativeCamera(
   function handleMapReady(): void {
     isReadyRef.current = true;
     if (pendingTargetRef.current !== null) moveCamera(pendingTargetRef.current);
-    pendingTargetRef.current = null;
   }
 
   /** Enforces the limits after a gesture: `setMapBoundaries` does nothing under Fabric. */
   function handleRegionChange(region: Region): void {
+    // A map that has no size yet reports an empty region.
+    if (region.longitudeDelta <= 0) return;
+    pendingTargetRef.current = null;
     const camera = convertToCamera(region, sizeRef.current);
     const allowedCamera = clampCamera(camera, CAMERA_LIMITS);
     if (!areCamerasClose(camera, allowedCamera)) animateCamera(allowedCamera);

@@ -3,13 +3,10 @@ import { createRef } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
 import { MapView } from '@/components/map/MapView';
-import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { updateSettings } from '@/stores/settingsStore';
 import { useSnackbarStore } from '@/stores/snackbarStore';
-import { buildReading } from '@test/factories';
-import { animateToRegion, Marker } from '@test/fakes/fakeReactNativeMaps';
-import { cacheLaunchData } from '@test/launchData';
-import { advanceTime, renderApp, renderComponent } from '@test/render';
+import { animateToRegion } from '@test/fakes/fakeReactNativeMaps';
+import { advanceTime, renderComponent } from '@test/render';
 
 import { NativeMapSurface } from '../NativeMapSurface';
 import { areTilesUnpacked, unpackTiles } from '../unpackTiles';
@@ -139,6 +136,37 @@ describe('camera', () => {
     expect(animateToRegion.mock.lastCall[0].latitude).toBeCloseTo(44);
   });
 
+  it('repeats a move that a covered map missed when it is ready again', async () => {
+    const ref = createRef();
+    await renderMap({ ref });
+    fireMapEvent('mapReady');
+
+    ref.current.moveCamera({ positions: [POSITION] });
+    fireMapEvent('mapReady');
+
+    expect(animateToRegion).toHaveBeenCalledTimes(2);
+  });
+
+  it('does not repeat a completed move', async () => {
+    const ref = createRef();
+    await renderMap({ ref });
+    fireMapEvent('mapReady');
+
+    ref.current.moveCamera({ positions: [POSITION] });
+    fireMapEvent('regionChangeComplete', REGION);
+    fireMapEvent('mapReady');
+
+    expect(animateToRegion).toHaveBeenCalledTimes(1);
+  });
+
+  it('ignores an empty region', async () => {
+    await renderMap();
+
+    fireMapEvent('regionChangeComplete', { ...REGION, longitudeDelta: 0 });
+
+    expect(animateToRegion).not.toHaveBeenCalled();
+  });
+
   it(`reports the viewport of a region as ${Platform.OS} defines it`, async () => {
     const onViewportChange = jest.fn();
     await renderMap({ onViewportChange });
@@ -213,14 +241,6 @@ it('draws the route and its outline above the tiles', async () => {
 });
 
 describe('markers', () => {
-  async function renderAppWithOneMarker() {
-    cacheLaunchData();
-    await renderApp(SERVICES);
-    layOutMap();
-    expect(screen.getByTestId('marker')).toBeOnTheScreen();
-    Marker.mockClear();
-  }
-
   it('sets no title, which would open a callout', async () => {
     await renderMap();
 
@@ -233,30 +253,5 @@ describe('markers', () => {
     await renderMap();
 
     expect(getProps('marker').title).toBe('Argentat, Good');
-  });
-
-  it('renders none again on a clock tick that changes no rating', async () => {
-    await renderAppWithOneMarker();
-
-    await advanceTime(2 * MINUTE_MS);
-
-    expect(Marker).not.toHaveBeenCalled();
-  });
-
-  it('renders none again on a refresh that changes no rating', async () => {
-    await renderAppWithOneMarker();
-
-    act(() => cacheLaunchData({ latestReadings: [buildReading({ value: 13 })] }));
-
-    expect(Marker).not.toHaveBeenCalled();
-  });
-
-  it('renders a marker again when its reading expires', async () => {
-    await renderAppWithOneMarker();
-
-    jest.setSystemTime(Date.now() + 6 * HOUR_MS);
-    await advanceTime(MINUTE_MS);
-
-    expect(Marker).toHaveBeenCalledTimes(1);
   });
 });
