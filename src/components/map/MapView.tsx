@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
   credits: {
     fontSize: 9,
     lineHeight: 11,
-    opacity: 0.75,
+    opacity: 0.88,
     textAlign: 'right',
     paddingVertical: 1,
     paddingHorizontal: SPACING.sm,

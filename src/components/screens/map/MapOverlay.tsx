@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Site } from '@/api/types';
-import { SPACING } from '@/constants/layout';
+import { TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { useLoadStatus } from '@/hooks/useLaunchData';
 import { useSnackbarHeight } from '@/stores/snackbarStore';
 
@@ -39,7 +39,11 @@ export function MapOverlay({
   return (
     <>
       <MapStatus sites={sites} camera={camera} />
-      <View testID="clear-area" style={styles.clearArea} onLayout={camera.handleClearAreaLayout} />
+      <View
+        testID="clear-area"
+        style={[styles.clearArea, !isEmpty && styles.markerClearance]}
+        onLayout={camera.handleClearAreaLayout}
+      />
       <MapControls {...locateControl} />
       {cardContent && <FloatingCard>{cardContent}</FloatingCard>}
       <View style={[styles.spacer, { height: CREDITS_CLEARANCE + snackbarHeight }]} />
@@ -48,6 +52,8 @@ export function MapOverlay({
 }
 
 const styles = StyleSheet.create({
-  clearArea: { flexGrow: 1, minHeight: SPACING.xs, pointerEvents: 'none' },
+  clearArea: { flexGrow: 1, pointerEvents: 'none' },
+  // A tall card scrolls rather than cover the selected marker.
+  markerClearance: { minHeight: TOUCH_TARGET_SIZE },
   spacer: { pointerEvents: 'none' },
 });

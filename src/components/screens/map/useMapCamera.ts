@@ -10,10 +10,10 @@ import type { MapHandle } from '@/services/map';
 export interface MapCamera {
   /** Null until the map is laid out. */
   viewport: Viewport | null;
-  /** What the header and the card cover, plus room for a marker. */
+  /** What the floating controls and the card cover, plus room for a marker. */
   padding: Padding;
   setViewport: (viewport: Viewport) => void;
-  /** Takes the layout of the area that no header or card covers. */
+  /** Takes the layout of the area that no control or card covers. */
   handleClearAreaLayout: (event: LayoutChangeEvent) => void;
   /** Centres `position` in the clear area; by default, at a zoom that shows its surroundings. */
   centerOn: (position: Position, zoom?: number) => void;

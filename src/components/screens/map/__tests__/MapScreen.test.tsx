@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { range } from 'd3-array';
 
 import { projectPosition } from '@/domain/geography';
 import { buildAlert, buildReading, buildSite, buildTimestamp } from '@test/factories';
@@ -54,6 +55,18 @@ describe('markers', () => {
     await pressButton('2 sites, zoom in');
 
     expect(map.props.markers.map(({ id }) => id).sort()).toEqual(['site-1', 'site-2']);
+  });
+
+  it('mounts at most 150 markers, the selected site and the user included', async () => {
+    cacheLaunchData({ sites: range(400).map((index) => buildSite({ id: `site-${index}` })) });
+    const { map } = await renderApp();
+    await pressButton('Show my position');
+    await pressButton('400 sites, zoom in');
+
+    act(() => map.props.onMarkerPress(map.props.markers[0].id));
+
+    expect(map.props.markers.length).toBeGreaterThan(140);
+    expect(map.props.markers.length).toBeLessThanOrEqual(150);
   });
 
   it('keeps the selected marker when a cluster absorbs its site', async () => {
