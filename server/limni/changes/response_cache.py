@@ -16,10 +16,12 @@ from werkzeug.http import generate_etag, quote_etag
 from limni.changes.models import Resource
 from limni.changes.revisions import RevisionReader
 from limni.database import get_current_time
-from limni.extensions import CONNECT_ARGUMENTS
+from limni.extensions import CONNECT_ARGUMENTS, limiter
 
 View = Callable[[], object]
 ExpiryQuery = Callable[[], datetime | None]
+
+_cached_views: set[View] = set()
 
 
 @dataclass(frozen=True)
@@ -86,7 +88,14 @@ def cache_view(
         cache: ResponseCache = current_app.extensions["response_cache"]
         return build_conditional_response(cache.load_entry(view, resource, find_expiry))
 
+    _cached_views.add(serve_cached_response)
     return serve_cached_response
+
+
+@limiter.request_filter
+def is_cached_view_requested() -> bool:
+    """Exempt cached views from the limiter, which otherwise searches for limits on every hit."""
+    return current_app.view_functions.get(request.endpoint or "") in _cached_views
 
 
 def register_response_cache(app: Flask, database_url: str) -> None:

@@ -25,6 +25,8 @@ class RevisionReader:
     def read_revision(self, resource: Resource) -> str | None:
         """Return a value that reflects every change to `resource` committed before this call."""
         requested_at = time.monotonic()
+        # Yields to the other requests that are ready, so that they arrive before the query starts.
+        time.sleep(0)
         with self._lock:
             if self._queried_at <= requested_at:
                 started_at = time.monotonic()

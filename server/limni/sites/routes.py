@@ -7,7 +7,8 @@ from limni.api import ApiBlueprint
 from limni.changes.models import Resource
 from limni.config import get_settings
 from limni.extensions import db
-from limni.sites.models import ActivityCode, Site, Threshold
+from limni.sites.models import ActivityCode, Site
+from limni.sites.queries import list_thresholds_with_bands
 from limni.sites.schemas import ActivitySchema, SiteSchema, ThresholdSchema
 
 blueprint = ApiBlueprint("sites", __name__, description="Sites, their activities and thresholds.")
@@ -26,14 +27,9 @@ def list_sites() -> Sequence[Site]:
 
 @blueprint.get("/thresholds")
 @blueprint.cached_response(ThresholdSchema(many=True), Resource.THRESHOLDS)
-def list_thresholds() -> Sequence[Threshold]:
+def list_thresholds() -> list[dict[str, object]]:
     """List every threshold, with its bands in ascending order."""
-    query = (
-        select(Threshold)
-        .options(joinedload(Threshold.bands))
-        .order_by(Threshold.site_id, Threshold.activity)
-    )
-    return db.session.scalars(query).unique().all()
+    return list_thresholds_with_bands()
 
 
 @blueprint.get("/activities")

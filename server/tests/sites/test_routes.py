@@ -78,6 +78,12 @@ def test_threshold_lists_its_bands_in_ascending_order(client):
     ]
 
 
+def test_threshold_without_bands_has_an_empty_list(client):
+    create_threshold(create_site(), bands=[])
+
+    assert client.get("/thresholds").json[0]["bands"] == []
+
+
 def test_rafting_and_navigation_are_disabled_by_default(client):
     assert client.get("/activities").json == [
         {"code": "CANOE_KAYAK", "enabled": True},
