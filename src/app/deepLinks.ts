@@ -12,7 +12,8 @@ export function buildSiteLink(siteId: string): string {
 /** Returns the action that opens `url`, or null if it is not one of Limni's links. */
 export function parseDeepLink(url: string): NavigationAction | null {
   const siteId = SITE_LINK_PATTERN.exec(url)?.[1];
-  if (siteId) return CommonActions.navigate('Site', { siteId });
+  // Without `screen`, a site that is already open would pass its current tab on to this one.
+  if (siteId) return CommonActions.navigate('Site', { siteId, screen: 'Now' });
   if (url.startsWith(SIGN_IN_LINK)) {
     const code = extractSignInCode(url);
     return code === null

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Circle, Line, Svg } from 'react-native-svg';
@@ -31,7 +31,7 @@ interface HistoryChartProps {
 }
 
 const LABEL_HEIGHT = 18;
-/** Below the pager's touch slop (8 dp on Android, 10 pt on iOS), so the chart activates first. */
+/** Below the pager's touch slop (16 dp on Android, 10 pt on iOS), so the chart activates first. */
 const SCRUB_ACTIVATION_DISTANCE = 4;
 /** A vertical drag beyond this scrolls the page instead. */
 const SCROLL_DISTANCE = 12;
@@ -51,11 +51,13 @@ export function HistoryChart({
   const formatTick = (value: number) => formatValue(value, series.measure);
   const limitLabels = computeSeriesDomain(series).map(formatTick);
   const axisWidth = estimateTextWidth(limitLabels, fontScale) + SPACING.sm;
-  const geometry = buildHistoryGeometry(series, {
-    width: width - axisWidth - PLOT_END_PADDING,
-    height: plotHeight,
-    labelHeight: LABEL_HEIGHT * fontScale,
-  });
+  const plotWidth = width - axisWidth - PLOT_END_PADDING;
+  const labelHeight = LABEL_HEIGHT * fontScale;
+  // React Compiler assumes that the gesture mutates the geometry, and would rebuild it on each move.
+  const geometry = useMemo(
+    () => buildHistoryGeometry(series, { width: plotWidth, height: plotHeight, labelHeight }),
+    [series, plotWidth, plotHeight, labelHeight],
+  );
   const markedPoint = selectedPoint ?? series.points.at(-1);
 
   const selectPointAt = ({ x }: { x: number }) =>

@@ -76,10 +76,13 @@ export function HistoryPlot({ geometry }: { geometry: HistoryGeometry }): ReactE
         ))}
       {bandAreas.map(({ band, label }) => {
         if (label === null) return null;
+        const { text, background } = palette.rating[band.rating];
         const position = { top: label.top, height: labelHeight, [label.side]: SPACING.sm };
         return (
           <View key={label.top} style={[styles.bandLabel, position]}>
-            <ChartText color={palette.rating[band.rating].text}>{formatBandLabel(band)}</ChartText>
+            <ChartText color={text} style={{ backgroundColor: background }}>
+              {formatBandLabel(band)}
+            </ChartText>
           </View>
         );
       })}

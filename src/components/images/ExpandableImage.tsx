@@ -15,6 +15,8 @@ interface ExpandableImageProps {
   url: string;
   label: string;
   contentFit?: ImageContentFit;
+  /** False where the badge could cover something that matters, such as a hazard on a plan. */
+  hasBadge?: boolean;
   /** Must give the image its size. */
   style: StyleProp<ViewStyle>;
   onExpand: () => void;
@@ -27,6 +29,7 @@ export function ExpandableImage({
   url,
   label,
   contentFit = 'cover',
+  hasBadge = true,
   style,
   onExpand,
 }: ExpandableImageProps): ReactElement {
@@ -66,7 +69,7 @@ export function ExpandableImage({
         onError={() => setFailedUrl(url)}
         style={StyleSheet.absoluteFill}
       />
-      <ExpandBadge edge="bottom" />
+      {hasBadge && <ExpandBadge edge="bottom" />}
     </Touchable>
   );
 }

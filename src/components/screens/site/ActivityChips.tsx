@@ -7,10 +7,12 @@ import { ACTIVITY_ICONS } from '@/constants/icons';
 import { SPACING } from '@/constants/layout';
 
 import type { ActivityChoice } from './useActivityChoice';
+import { useSiteLayout } from './useSiteLayout';
 
 /** The chips wrap, because a row that scrolls sideways would compete with the tab pager. */
 export function ActivityChips({ choice }: { choice: ActivityChoice }): ReactElement | null {
   const { t } = useTranslation();
+  const { isCompact } = useSiteLayout();
   if (choice.activities.length < 2) return null;
   return (
     <View role="radiogroup" aria-label={t('conditions.activitySelector')} style={styles.chips}>
@@ -18,7 +20,7 @@ export function ActivityChips({ choice }: { choice: ActivityChoice }): ReactElem
         <ChoiceChip
           key={activity}
           label={t(`conditions.activity.${activity}`)}
-          icon={ACTIVITY_ICONS[activity]}
+          icon={isCompact ? undefined : ACTIVITY_ICONS[activity]}
           selected={activity === choice.assessment?.activity}
           onPress={() => choice.chooseActivity(activity)}
         />

@@ -23,7 +23,7 @@ export function BandCaveats({ assessment }: { assessment: SiteAssessment }): Rea
           message={t(`site.bands.caveat.${reason}`)}
         />
       )}
-      <WarningBadges warnings={assessment.warnings} />
+      <WarningBadges assessment={assessment} />
     </>
   );
 }

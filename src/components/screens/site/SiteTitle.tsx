@@ -4,12 +4,16 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Site } from '@/api/types';
 import { AppText } from '@/components/text/AppText';
-import { COMPACT_MAX_FONT_SCALE, SPACING } from '@/constants/layout';
+import { SPACING } from '@/constants/layout';
 import { getDistanceMeters } from '@/domain/geography';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useUserPosition } from '@/stores/userPositionStore';
 
 import { useSiteLayout } from './useSiteLayout';
+
+const LONG_NAME_LENGTH = 40;
+/** The title does not scroll, so larger text would take the room of every tab. */
+const MAX_FONT_SCALE = 1.2;
 
 export function SiteTitle({ site }: { site: Site }): ReactElement {
   const { t } = useTranslation();
@@ -21,10 +25,10 @@ export function SiteTitle({ site }: { site: Site }): ReactElement {
   return (
     <View style={[styles.titles, { paddingTop: isCompact ? SPACING.md : SPACING.lg }]}>
       <AppText
-        variant={isCompact ? 'headingSmall' : 'heading'}
+        variant={isCompact || site.name.length > LONG_NAME_LENGTH ? 'headingSmall' : 'heading'}
         role="heading"
-        numberOfLines={2}
-        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        numberOfLines={3}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
         {site.name}
       </AppText>

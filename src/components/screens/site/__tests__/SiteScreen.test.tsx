@@ -11,7 +11,7 @@ const SECOND_SITE = buildSite({ id: 'site-2', name: 'Le Lot à Espalion' });
 
 it('opens a second linked site on its Now tab', async () => {
   cacheLaunchData({ sites: [buildSite(), SECOND_SITE] });
-  const services = await openSiteTab('Now');
+  const services = await openSiteTab('Weather');
 
   await followSiteLink(services, SECOND_SITE.id);
 
@@ -70,4 +70,22 @@ it('reports a share sheet that fails to open', async () => {
   await pressControl('button', 'Share this site');
 
   expect(screen.getByText('Couldn’t share this site')).toBeOnTheScreen();
+});
+
+it('stores the weather of an opened site before its tab is shown', async () => {
+  cacheLaunchData();
+  const { siteApi } = await openSiteScreen();
+
+  await advanceTime(1000);
+
+  expect(siteApi.fetchWeather).toHaveBeenCalledWith('site-1');
+});
+
+it('goes back out of the site from a tab other than Now', async () => {
+  cacheLaunchData();
+  await openSiteTab('Info');
+
+  await pressControl('button', 'Back');
+
+  expect(screen.queryByRole('tab', { name: 'Now' })).toBeNull();
 });

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ExpandableImage } from '@/components/images/ExpandableImage';
 import { Card } from '@/components/layout/Card';
 import { IconParagraph } from '@/components/layout/IconParagraph';
+import { IconText } from '@/components/text/IconText';
 
 import { SectionHeading } from '../SectionHeading';
 
@@ -27,10 +28,14 @@ export function AccessPlan({ url }: { url: string | null }): ReactElement {
   const image = { url, label: t('site.access.plan') };
   return (
     <>
-      <SectionHeading>{image.label}</SectionHeading>
+      <View style={styles.heading}>
+        <SectionHeading>{image.label}</SectionHeading>
+        <IconText icon="arrow-expand">{t('site.access.enlargeHint')}</IconText>
+      </View>
       <ExpandableImage
         {...image}
         contentFit="contain"
+        hasBadge={false}
         style={styles.plan}
         onExpand={() => navigation.navigate('ImageViewer', { images: [image] })}
       />
@@ -38,4 +43,7 @@ export function AccessPlan({ url }: { url: string | null }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ plan: { aspectRatio: 3 / 2 } });
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  plan: { aspectRatio: 3 / 2 },
+});

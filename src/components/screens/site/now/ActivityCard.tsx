@@ -58,7 +58,7 @@ export function ActivityCard({ site, activity }: ActivityCardProps): ReactElemen
             width={contentWidth - 2 * SPACING.lg}
           />
         )}
-        <WarningBadges warnings={warnings} />
+        <WarningBadges assessment={assessment} />
       </Card>
     </Touchable>
   );

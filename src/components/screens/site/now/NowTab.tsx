@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Site } from '@/api/types';
+import { Button } from '@/components/buttons/Button';
 import { Card } from '@/components/layout/Card';
 import { IconParagraph } from '@/components/layout/IconParagraph';
 import { AppText } from '@/components/text/AppText';
@@ -19,12 +21,14 @@ import { ActivityCard } from './ActivityCard';
 import { AlertLink } from './AlertLink';
 import { LatestReadings } from './LatestReadings';
 import { Notice } from '../Notice';
+import type { SiteTabNavigation } from '../siteTabParams';
 import { TabPage } from '../TabPage';
 import { useSiteLayout } from '../useSiteLayout';
 
 export function NowTab({ site }: { site: Site }): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
+  const navigation = useNavigation<SiteTabNavigation>();
   const { bannerExpansion } = useSiteLayout();
   const now = useNow();
   const index = useConditionsIndex();
@@ -53,6 +57,15 @@ export function NowTab({ site }: { site: Site }): ReactElement {
         <ActivityCard key={activity} site={site} activity={activity} />
       ))}
       {nextAlert && <AlertLink alert={nextAlert} />}
+      {/* The Webcam tab lies beyond the screen's edge on most phones. */}
+      {site.webcamId !== null && (
+        <Button
+          variant="secondary"
+          icon="webcam"
+          label={t('site.now.openWebcam')}
+          onPress={() => navigation.jumpTo('Webcam')}
+        />
+      )}
       <AppText variant="caption" secondary style={styles.caution}>
         {t('site.now.caution')}
       </AppText>

@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Reading, Threshold } from '@/api/types';
-import { StaleTag } from '@/components/badges/StaleTag';
 import { RangesChart } from '@/components/charts/RangesChart';
 import { EmptyState } from '@/components/states/EmptyState';
 import { IconText } from '@/components/text/IconText';
-import { SPACING } from '@/constants/layout';
 import type { SiteAssessment } from '@/domain/assessment';
 import { isReadingExpired, isReadingStale } from '@/domain/readings';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -86,7 +84,6 @@ function ActivityRanges({ assessment, threshold }: ActivityRangesProps): ReactEl
           <IconText icon="clock-outline">
             {t('site.ranges.lastReading', describeReading(reading))}
           </IconText>
-          <StaleTag reading={reading} />
         </View>
       )}
     </>
@@ -94,5 +91,5 @@ function ActivityRanges({ assessment, threshold }: ActivityRangesProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  readingAge: { alignItems: 'center', gap: SPACING.xs },
+  readingAge: { alignItems: 'center' },
 });
