@@ -4,7 +4,7 @@ import logging
 from http import HTTPStatus
 from typing import NoReturn
 
-from flask import Blueprint, abort, render_template
+from flask import Blueprint, abort, render_template, request
 from flask.typing import ResponseReturnValue
 from flask_wtf.csrf import CSRFError
 from sqlalchemy.exc import DataError, IntegrityError
@@ -79,7 +79,8 @@ def handle_unstorable_value(error: DataError) -> ResponseReturnValue:
 
 
 def handle_write_conflict(error: Exception) -> ResponseReturnValue:
-    logger.warning("A back office write conflicted with another transaction: %s", error)
+    # The error's text can quote an e-mail address, which must stay out of the logs.
+    logger.warning("%s raised %s", request.endpoint, type(error).__name__)
     message = "Someone else saved a conflicting change at the same moment. Go back and try again."
     return render_error_page(HTTPStatus.CONFLICT, "Not saved", message)
 

@@ -22,7 +22,7 @@ function createListTour(section: string): Tour {
     await inspectPage(section);
     await page.getByRole('table').getByRole('link').first().click();
     await inspectPage(`${section}-edit`);
-    await followLink(page, 'Delete');
+    await page.goto(page.url().replace(/edit$/, 'delete'));
     await inspectPage(`${section}-delete`);
     await page.goto(`${BACK_OFFICE_URL}/${section}/new`);
     await inspectPage(`${section}-new`);

@@ -1,6 +1,7 @@
 /* The band editor's rows, its vertical chart and the horizontal bar on a site's page. */
 
 .band-rows {
+  container-type: inline-size;
   display: grid;
   gap: 0.5rem;
 }
@@ -41,7 +42,8 @@ form:not(:has([value='FLOW']:checked)) .flow-unit {
   display: none;
 }
 
-.band-row-wide {
+.band-rating,
+.band-label {
   grid-column: 1 / -2;
 }
 
@@ -145,19 +147,29 @@ form:not(:has([value='FLOW']:checked)) .flow-unit {
   font-size: 0.75rem;
 }
 
-@media (min-width: 768px) {
+@container (min-width: 27rem) {
   .band-row {
-    grid-template-columns: 5.5rem 5.5rem 10.25rem minmax(0, 1fr) var(--target-size);
+    grid-template-columns: 5.5rem 5.5rem minmax(0, 1fr) var(--target-size);
   }
 
-  .band-row-wide {
+  .band-rating {
     grid-column: auto;
   }
 }
 
-@media (min-width: 1200px) {
+@container (min-width: 36rem) {
+  .band-row {
+    grid-template-columns: 5.5rem 5.5rem 10.25rem minmax(0, 1fr) var(--target-size);
+  }
+
+  .band-label {
+    grid-column: auto;
+  }
+}
+
+@media (min-width: 768px) {
   .band-editor {
-    grid-template-columns: minmax(0, 2fr) minmax(0, 1fr);
+    grid-template-columns: minmax(0, 1fr) 18.5rem;
   }
 
   .band-preview {

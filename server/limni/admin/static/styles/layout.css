@@ -159,7 +159,8 @@
 }
 
 [data-bs-theme='dark'] .sign-in-picture {
-  filter: brightness(0.62) saturate(1.1);
+  background-color: #4f78b0;
+  background-blend-mode: multiply;
 }
 
 .sign-in-form {

@@ -50,7 +50,7 @@
 
 @media (min-width: 768px) {
   .table-panel th[scope='row'] {
-    width: 34%;
+    width: 40%;
   }
 }
 

@@ -20,7 +20,8 @@
     {{ forms.render_buttons(
       "Save organisation",
       url_for(".list_organisations"),
-      organisation.id and url_for(".delete_organisation", organisation_id=organisation.id)
+      organisation.id and organisation.kind == "PARTNER"
+        and url_for(".delete_organisation", organisation_id=organisation.id)
     ) }}
   {% endcall %}
 {% endblock %}

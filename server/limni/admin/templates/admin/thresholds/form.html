@@ -6,7 +6,7 @@
   <div class="band-row" role="group" aria-label="Band">
     {% for field in row %}
       {% set is_bound = field.short_name in ("min", "max") %}
-      <div {% if not is_bound %}class="band-row-wide"{% endif %}>
+      <div class="band-{{ field.short_name }}">
         <label class="form-label" for="{{ field.id }}">
           {{ field.label.text }}
           {% if is_bound %}
