@@ -17,12 +17,13 @@ export function LandscapeCard({
       <View style={styles.banner}>
         <Landscape kind={kind} />
       </View>
-      {children}
+      <View style={styles.content}>{children}</View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { overflow: 'hidden' },
-  banner: { height: 184, margin: -SPACING.lg, marginBottom: SPACING.sm },
+  card: { overflow: 'hidden', padding: 0, gap: 0 },
+  banner: { width: '100%', aspectRatio: 2 },
+  content: { gap: SPACING.sm, padding: SPACING.lg },
 });

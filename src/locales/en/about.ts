@@ -39,6 +39,8 @@ export const about = {
   credits: {
     title: 'Credits',
     map: 'Map',
+    mapSources:
+      '© OpenStreetMap contributors (ODbL), GeoNames (CC BY 4.0), INSEE (Licence Ouverte), NOAA GLOBE, NASA SRTM, GSHHG (LGPL), ECMWF, Natural Earth',
     readings: 'Flood service readings',
     weather: 'Weather',
     routes: 'Routes',

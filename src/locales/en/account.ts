@@ -9,7 +9,7 @@ export const account = {
   sync: {
     synced: 'Favourites synced',
     pending: 'Syncing favourites…',
-    failed: 'Not synced. Your changes are kept on this phone.',
+    failed: 'Favourites not synced yet',
   },
   theme: { title: 'Theme', system: 'Automatic', light: 'Light', dark: 'Dark' },
   language: { title: 'Language', system: 'Automatic', en: 'English', fr: 'Français' },

@@ -39,6 +39,8 @@ export const about = {
   credits: {
     title: 'Crédits',
     map: 'Carte',
+    mapSources:
+      '© les contributeurs d’OpenStreetMap (ODbL), GeoNames (CC BY 4.0), INSEE (Licence Ouverte), NOAA GLOBE, NASA SRTM, GSHHG (LGPL), ECMWF, Natural Earth',
     readings: 'Mesures du service des crues',
     weather: 'Météo',
     routes: 'Itinéraires',

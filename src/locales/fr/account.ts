@@ -9,10 +9,10 @@ export const account = {
   sync: {
     synced: 'Favoris synchronisés',
     pending: 'Synchronisation des favoris…',
-    failed: 'Non synchronisé. Vos changements sont gardés sur ce téléphone.',
+    failed: 'Favoris non synchronisés',
   },
-  theme: { title: 'Thème', system: 'Automatique', light: 'Clair', dark: 'Sombre' },
-  language: { title: 'Langue', system: 'Automatique', en: 'English', fr: 'Français' },
+  theme: { title: 'Thème', system: 'Auto', light: 'Clair', dark: 'Sombre' },
+  language: { title: 'Langue', system: 'Auto', en: 'English', fr: 'Français' },
   signOut: 'Se déconnecter',
   signedOut: 'Déconnexion effectuée. Vos favoris restent sur ce téléphone.',
   sessionEnded:

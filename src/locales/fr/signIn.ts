@@ -11,7 +11,7 @@ export const signIn = {
   },
   inbox: {
     title: 'Consultez vos e-mails',
-    sentTo: 'Un lien de connexion a été envoyé à',
+    sentTo: 'Nous avons envoyé un lien à',
     hint: 'Ouvrez-le sur ce téléphone dans les 15 minutes. Rien reçu ? Regardez dans les indésirables.',
     resend: 'Renvoyer le lien',
     resendCountdown: 'Renvoyer dans {{seconds}} s',

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/settings/RowGroup';
-import { BASEMAP } from '@/constants/basemap';
 
 import { SourceRow } from './SourceRow';
 
@@ -15,7 +14,7 @@ export function Credits(): ReactElement {
       <SourceRow
         icon="map-outline"
         title={t('about.credits.map')}
-        description={BASEMAP.credits}
+        description={t('about.credits.mapSources')}
         websiteUrl={OPENSTREETMAP_COPYRIGHT_URL}
       />
       <SourceRow

@@ -3,6 +3,7 @@ import * as Haptics from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 
 import type { Site } from '@/api/types';
@@ -19,10 +20,17 @@ interface FavouriteRowProps {
   site: Site;
   index: number;
   rowCount: number;
+  isTouching: SharedValue<boolean>;
   onMove: (fromIndex: number, toIndex: number) => void;
 }
 
-export function FavouriteRow({ site, index, rowCount, onMove }: FavouriteRowProps): ReactElement {
+export function FavouriteRow({
+  site,
+  index,
+  rowCount,
+  isTouching,
+  onMove,
+}: FavouriteRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const palette = usePalette();
@@ -36,6 +44,8 @@ export function FavouriteRow({ site, index, rowCount, onMove }: FavouriteRowProp
   ];
 
   function startDrag(): void {
+    // A quick tap can be reported after its touch has ended, and nothing would end that drag.
+    if (!isTouching.get()) return;
     activateDrag();
     void Haptics.selectionAsync();
   }

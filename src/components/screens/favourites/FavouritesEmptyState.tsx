@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/buttons/Button';
 import { SiteRowsPlaceholder } from '@/components/previews/SiteRowsPlaceholder';
@@ -19,16 +20,22 @@ export function FavouritesEmptyState(): ReactElement {
   if (hasFavourites && status === 'loading') return <SiteRowsPlaceholder />;
   if (hasFavourites && status === 'failed') return <LoadFailedState />;
   return (
-    <EmptyState
-      icon="star-outline"
-      title={t('favourites.empty')}
-      message={t('favourites.emptyDetail')}
-    >
-      <Button
-        label={t('favourites.openMap')}
-        icon="map-outline"
-        onPress={() => navigation.navigate('Tabs', { screen: 'Map' })}
-      />
-    </EmptyState>
+    <View style={styles.narrowColumn}>
+      <EmptyState
+        icon="star-outline"
+        title={t('favourites.empty')}
+        message={t('favourites.emptyDetail')}
+      >
+        <Button
+          label={t('favourites.openMap')}
+          icon="map-outline"
+          onPress={() => navigation.navigate('Tabs', { screen: 'Map' })}
+        />
+      </EmptyState>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  narrowColumn: { flexGrow: 1, maxWidth: 310, alignSelf: 'center' },
+});

@@ -1,8 +1,6 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 
 import type { Site } from '@/api/types';
@@ -13,24 +11,14 @@ import { reorderFavourites } from '@/stores/favouritesStore';
 
 import { FavouriteRow } from './FavouriteRow';
 import { OverflowNotice } from './OverflowNotice';
+import { useDragGesture } from './useDragGesture';
 
 const OPAQUE_DRAGGED_ROW = { opacity: 1 };
 
 export function FavouritesList({ sites }: { sites: Site[] }): ReactElement {
   const { t } = useTranslation();
   const { isRefreshing, refreshData } = useManualRefresh();
-  const isDragging = useSharedValue(false);
-
-  // On Android, the list's default pan gesture would also capture a pull to refresh.
-  const panGesture = useMemo(
-    () =>
-      Gesture.Pan()
-        .manualActivation(true)
-        .onTouchesMove((_event, gestureState) => {
-          if (isDragging.get()) gestureState.activate();
-        }),
-    [isDragging],
-  );
+  const { isTouching, listProps } = useDragGesture();
 
   function moveSite(fromIndex: number, toIndex: number): void {
     reorderFavourites(reorderItems(sites, fromIndex, toIndex).map(({ id }) => id));
@@ -48,22 +36,20 @@ export function FavouritesList({ sites }: { sites: Site[] }): ReactElement {
       data={sites}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
-        <FavouriteRow site={item} index={index} rowCount={sites.length} onMove={moveSite} />
+        <FavouriteRow
+          site={item}
+          index={index}
+          rowCount={sites.length}
+          isTouching={isTouching}
+          onMove={moveSite}
+        />
       )}
       ListHeaderComponent={<OverflowNotice style={styles.notice} />}
       refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={refreshData} />}
       contentContainerStyle={styles.list}
       cellAnimations={OPAQUE_DRAGGED_ROW}
       shouldUpdateActiveItem
-      panGesture={panGesture}
-      onDragStart={() => {
-        'worklet';
-        isDragging.set(true);
-      }}
-      onDragEnd={() => {
-        'worklet';
-        isDragging.set(false);
-      }}
+      {...listProps}
       onReorder={({ from, to }) => moveSite(from, to)}
     />
   );

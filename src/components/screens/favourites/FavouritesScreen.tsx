@@ -32,6 +32,4 @@ export function FavouritesScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  emptyContent: { flexGrow: 1, width: '100%', maxWidth: 310, alignSelf: 'center' },
-});
+const styles = StyleSheet.create({ emptyContent: { flexGrow: 1 } });
