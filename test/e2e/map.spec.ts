@@ -1,7 +1,13 @@
-import { acceptNotice, launchApp, openApp, relaunchOffline } from './support/app';
+import {
+  acceptNotice,
+  launchApp,
+  openApp,
+  relaunchOffline,
+  getMarker,
+  pressButton,
+} from './support/app';
 import { insertSite } from './support/database';
 import { expect, test } from './support/fixtures';
-import { getMarker, pressButton } from './support/map';
 
 const TULLE = { latitude: 45.2658, longitude: 1.7722 };
 

@@ -1,6 +1,12 @@
 import { test } from './support/fixtures';
-import { blockApi, openApp, relaunchOffline, stallApi } from '../e2e/support/app';
-import { getMarker, pressButton } from '../e2e/support/map';
+import {
+  blockApi,
+  openApp,
+  relaunchOffline,
+  stallApi,
+  getMarker,
+  pressButton,
+} from '../e2e/support/app';
 import { stack } from '../e2e/support/stack';
 
 const LONG_NAME = 'La Dordogne à Saint-Sauves-d’Auvergne, passerelle du camping';

@@ -12,7 +12,13 @@ const variants = VIEWPORTS.flatMap((viewport) =>
   ['light', 'dark'].flatMap((colorScheme) =>
     ['en', 'fr'].map((locale) => ({
       name: `${colorScheme}-${locale}-${viewport.width}`,
-      use: { colorScheme, locale, viewport, deviceScaleFactor: 2 },
+      use: {
+        colorScheme,
+        locale,
+        viewport,
+        deviceScaleFactor: 2,
+        runsAxe: locale === 'en' && viewport === VIEWPORTS[0],
+      },
     })),
   ),
 );
@@ -30,6 +36,9 @@ const backOfficeVariants = [DESKTOP_VIEWPORT, VIEWPORTS[1]].flatMap((viewport) =
 
 export default defineConfig({
   ...createBaseConfig({ isSeeded: true }),
+  // Captures leave the seeded sites unchanged, so they can run in parallel.
+  workers: '75%',
+  fullyParallel: true,
   testIgnore: BACK_OFFICE_SPEC,
   projects: [
     ...variants,

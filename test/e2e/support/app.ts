@@ -38,9 +38,13 @@ export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name }).click();
 }
 
-/** Locates the marker of the site that `insertSite` creates by default. */
-export function getMarker(page: Page, ratingText: string) {
-  return page.getByRole('button', { name: `La Dordogne à Argentat, ${ratingText}` });
+/** Returns the marker whose label contains `label`. Only markers are images with a button role. */
+export function getMarker(page: Page, label: string) {
+  return page.getByRole('button', { name: label }).and(page.locator('img'));
+}
+
+export async function pressButton(page: Page, name: string) {
+  await page.getByRole('button', { name, exact: true }).click();
 }
 
 /** Makes the API unreachable. The preview itself still loads, as an installed app would. */
