@@ -1,5 +1,17 @@
 """Limni's server: the API, the back office and the scheduled jobs."""
 
-from limni.app import create_app
+from typing import TYPE_CHECKING
 
-__all__ = ["create_app"]
+if TYPE_CHECKING:
+    from flask import Flask
+
+    from limni.config import Settings
+
+
+def create_app(settings: "Settings | None" = None) -> "Flask":
+    """Build the application from `settings`, which default to the environment's."""
+    # Imported here, so that a subprocess that needs one module does not load all the others.
+    from limni.app import build_app
+    from limni.config import load_settings
+
+    return build_app(settings or load_settings())

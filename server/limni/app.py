@@ -1,4 +1,4 @@
-"""The application factory."""
+"""Assembles the application from the feature packages."""
 
 import logging
 from pathlib import Path
@@ -17,7 +17,7 @@ from limni.alerts.routes import blueprint as alerts_blueprint
 from limni.api import create_api
 from limni.changes.live_updates import register_live_updates
 from limni.changes.response_cache import register_response_cache
-from limni.config import Settings, load_settings
+from limni.config import Settings
 from limni.errors import register_error_handlers
 from limni.extensions import db, jwt, limiter, mail
 from limni.health import blueprint as health_blueprint
@@ -36,11 +36,21 @@ from limni.webcams.routes import blueprint as webcams_blueprint
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 # Views that accept uploads raise `request.max_content_length` for their own request.
 MAX_REQUEST_BYTES = 1024 * 1024
+API_BLUEPRINTS = (
+    weather_blueprint,
+    webcams_blueprint,
+    routing_blueprint,
+    health_blueprint,
+    sites_blueprint,
+    readings_blueprint,
+    alerts_blueprint,
+    organisations_blueprint,
+    auth_blueprint,
+    profile_blueprint,
+)
 
 
-def create_app(settings: Settings | None = None) -> Flask:
-    """Build the application from `settings`, which default to the environment's."""
-    settings = settings or load_settings()
+def build_app(settings: Settings) -> Flask:
     app = Flask("limni", static_folder=None)
     configure_logging(app)
     apply_settings(app, settings)
@@ -73,6 +83,7 @@ def apply_settings(app: Flask, settings: Settings) -> None:
         RATELIMIT_STORAGE_OPTIONS={"socket_connect_timeout": 1, "socket_timeout": 1},
     )
     if proxy_count := settings.trusted_proxy_count:
+        # Flask documents `app.wsgi_app = ...`, which mypy refuses as an assignment to a method.
         vars(app)["wsgi_app"] = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=1)
 
 
@@ -92,17 +103,9 @@ def register_extensions(app: Flask, settings: Settings) -> None:
 
 def register_routes(app: Flask) -> None:
     api = create_api(app)
-    api.register_blueprint(weather_blueprint)
-    api.register_blueprint(webcams_blueprint)
-    api.register_blueprint(routing_blueprint)
-    api.register_blueprint(health_blueprint)
+    for blueprint in API_BLUEPRINTS:
+        api.register_blueprint(blueprint)
     app.register_blueprint(media_blueprint)
-    api.register_blueprint(sites_blueprint)
-    api.register_blueprint(readings_blueprint)
-    api.register_blueprint(alerts_blueprint)
-    api.register_blueprint(organisations_blueprint)
-    api.register_blueprint(auth_blueprint)
-    api.register_blueprint(profile_blueprint)
     app.register_blueprint(pages_blueprint)
 
 

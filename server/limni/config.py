@@ -46,7 +46,8 @@ class Settings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, validate_assignment=True)
 
     database_url: Annotated[str, AfterValidator(normalise_database_url)] = Field(repr=False)
-    secret_key: str = Field(repr=False)
+    # It signs HS256 tokens, whose key must have at least 256 bits (RFC 7518).
+    secret_key: str = Field(min_length=32, repr=False)
     public_url: BaseUrl
     celery_broker_url: str = Field(repr=False)
     media_directory: Annotated[Path, AfterValidator(Path.absolute)]

@@ -1,17 +1,14 @@
 """The declarative base and the column types that the models share."""
 
 import uuid
-from datetime import UTC, datetime
+from datetime import datetime
 from enum import StrEnum
 from typing import Annotated, Any
 
 from sqlalchemy import CheckConstraint, DateTime, Double, Enum, Identity, MetaData, Text, func
 from sqlalchemy.orm import DeclarativeBase, Mapped, declared_attr, mapped_column, registry
 
-
-def get_current_time() -> datetime:
-    return datetime.now(UTC)
-
+from limni.clock import get_current_time
 
 UuidPrimaryKey = Annotated[
     uuid.UUID,

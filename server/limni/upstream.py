@@ -4,7 +4,6 @@ import ssl
 from collections.abc import Collection, Mapping
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import closing
-from dataclasses import dataclass
 from functools import cache
 
 import httpx
@@ -37,13 +36,6 @@ class HostNotAllowedError(UpstreamError):
     """The URL, or a redirect, names a host outside the allow-list."""
 
 
-@dataclass(frozen=True)
-class UpstreamResponse:
-    status_code: int
-    headers: httpx.Headers
-    body: bytes
-
-
 def fetch_url(
     url: str,
     *,
@@ -51,8 +43,8 @@ def fetch_url(
     max_bytes: int,
     params: Mapping[str, str | int | float] | None = None,
     allowed_hosts: Collection[str] | None = None,
-) -> UpstreamResponse:
-    """Return the 2xx response to a GET of `url`, or raise `UpstreamError`.
+) -> bytes:
+    """Return the body of the 2xx response to a GET of `url`, or raise `UpstreamError`.
 
     `timeout_seconds` covers the whole exchange and `max_bytes` the decompressed body.
     `allowed_hosts` is checked before each request, redirects included; None allows any host.
@@ -90,7 +82,7 @@ def _follow_redirects(
     request: httpx.Request,
     max_bytes: int,
     allowed_hosts: Collection[str] | None,
-) -> UpstreamResponse:
+) -> bytes:
     for _ in range(MAX_REDIRECT_COUNT + 1):
         host = request.url.host
         if allowed_hosts is not None and not is_host_allowed(host, allowed_hosts):
@@ -100,7 +92,7 @@ def _follow_redirects(
                 body = _read_body(response, max_bytes)
                 if not response.is_success:
                     raise UpstreamStatusError(host, response.status_code, body)
-                return UpstreamResponse(response.status_code, response.headers, body)
+                return body
             request = response.next_request
     raise UpstreamError(f"{request.url.host} redirected more than {MAX_REDIRECT_COUNT} times")
 

@@ -6,7 +6,7 @@ from typing import Any
 from celery import Celery
 from flask.logging import default_handler
 
-from limni.app import create_app
+from limni import create_app
 from limni.ingestion.tasks import PULL_INTERVAL
 
 # Keys are task names, which Celery derives from the module and the function.

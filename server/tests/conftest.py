@@ -45,7 +45,7 @@ def migrated_app(database_url):
     yield app
     with app.app_context():
         db.engine.dispose()
-    app.extensions["response_cache"].revision_reader.engine.dispose()
+    app.extensions["response_cache"].revision_reader.close()
 
 
 @pytest.fixture
@@ -80,3 +80,9 @@ def client(app):
 @pytest.fixture
 def cli_runner(app):
     return app.test_cli_runner()
+
+
+@pytest.fixture
+def gevent_worker(monkeypatch):
+    """Makes `run_cpu_bound` start subprocesses, as it does under gunicorn."""
+    monkeypatch.setattr("gevent.monkey.is_module_patched", lambda name: name == "subprocess")

@@ -2,10 +2,10 @@
 
 import os
 import uuid
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 
-from sqlalchemy import URL, NullPool, create_engine, make_url, text
+from sqlalchemy import URL, Engine, NullPool, create_engine, event, make_url, text
 
 from limni.config import normalise_database_url
 
@@ -48,3 +48,16 @@ def simulate_database_outage(database_url: str) -> Iterator[None]:
         yield
     finally:
         execute_on_server(f"ALTER DATABASE {database_name} ALLOW_CONNECTIONS true")
+
+
+def count_queries(function: Callable[[], None]) -> int:
+    query_count = 0
+
+    def record_query(*_arguments: object) -> None:
+        nonlocal query_count
+        query_count += 1
+
+    event.listen(Engine, "before_cursor_execute", record_query)
+    function()
+    event.remove(Engine, "before_cursor_execute", record_query)
+    return query_count

@@ -6,7 +6,7 @@ from werkzeug.security import generate_password_hash
 
 from limni.accounts.models import User
 from limni.alerts.models import Alert, AlertType
-from limni.database import get_current_time
+from limni.clock import get_current_time
 from limni.extensions import db
 from limni.organisations.models import Editor, Organisation, OrganisationKind
 from limni.readings.models import Gauge, GaugeMeasures, GaugeSource, Measure, Reading

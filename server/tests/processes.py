@@ -61,14 +61,17 @@ def run_gunicorn(environment: dict[str, str], *arguments: str) -> Iterator[Runni
 
 
 @contextmanager
-def serve_stub_upstreams(settings: Settings) -> Iterator[None]:
-    """Serve the weather and routing stubs from a thread, and point `settings` at them."""
+def serve_stub_upstreams(settings: Settings) -> Iterator[str]:
+    """Serve the stub upstreams from a thread, point `settings` at them and yield their URL."""
     logging.getLogger("werkzeug").setLevel(logging.WARNING)
-    with make_server("127.0.0.1", 0, create_stub_app()) as server:
-        settings.weather_url = f"http://127.0.0.1:{server.port}/weather"
-        settings.routing_url = f"http://127.0.0.1:{server.port}/routing"
+    with make_server("127.0.0.1", 0, create_stub_app(), threaded=True) as server:
+        url = f"http://127.0.0.1:{server.port}"
+        settings.flood_service_url = f"{url}/flood-service"
+        settings.weather_url = f"{url}/weather"
+        settings.routing_url = f"{url}/routing"
+        settings.fetch_allowed_hosts = ["127.0.0.1"]
         Thread(target=server.serve_forever).start()
         try:
-            yield
+            yield url
         finally:
             server.shutdown()

@@ -32,6 +32,7 @@ def test_empty_value_counts_as_unset(monkeypatch):
     ("name", "value"),
     [
         ("DATABASE_URL", "sqlite:///limni.db"),
+        ("SECRET_KEY", "too-short"),
         ("PUBLIC_URL", "limni.example.org"),
         ("ENABLED_ACTIVITIES", "FISHING,SURFING"),
         ("READING_RETENTION_DAYS", "29"),

@@ -8,13 +8,14 @@ from tests.databases import create_temporary_database
 from tests.settings import build_settings
 
 # Alembic's own comparison ignores check constraints, exclusion constraints and enum labels.
+# Models cannot declare triggers (contype 't'), which have tests of their own.
 SCHEMA_QUERY = text("""
     SELECT concat_ws(' ', table_name, column_name, udt_name, is_nullable, is_identity,
                      column_default)
     FROM information_schema.columns WHERE table_schema = 'public'
     UNION ALL
     SELECT concat_ws(' ', conrelid::regclass, conname, pg_get_constraintdef(oid))
-    FROM pg_constraint WHERE connamespace = 'public'::regnamespace
+    FROM pg_constraint WHERE connamespace = 'public'::regnamespace AND contype <> 't'
     UNION ALL
     SELECT indexdef FROM pg_indexes WHERE schemaname = 'public'
     UNION ALL

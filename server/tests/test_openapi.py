@@ -7,7 +7,7 @@ from hypothesis import settings as hypothesis_settings
 from schemathesis import checks
 
 from dev.write_openapi import OPENAPI_PATH, render_openapi
-from limni.database import get_current_time
+from limni.clock import get_current_time
 from limni.extensions import limiter
 from limni.sites.models import Photo
 from tests import factories

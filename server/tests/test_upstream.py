@@ -43,7 +43,7 @@ def send_slowly(listener, prefix):
 def test_keeps_query_string_of_url(server):
     server.expect_request("/feed", query_string="token=1").respond_with_data("readings")
 
-    assert fetch_url(server.url_for("/feed?token=1"), **LIMITS).body == b"readings"
+    assert fetch_url(server.url_for("/feed?token=1"), **LIMITS) == b"readings"
 
 
 def test_status_error_exposes_status_and_body(server):
@@ -68,9 +68,9 @@ def test_follows_redirect_on_allowed_host(server):
     server.expect_request("/old").respond_with_data(status=302, headers={"Location": "/new"})
     server.expect_request("/new").respond_with_data("moved")
 
-    response = fetch_url(server.url_for("/old"), allowed_hosts=["127.0.0.1"], **LIMITS)
+    body = fetch_url(server.url_for("/old"), allowed_hosts=["127.0.0.1"], **LIMITS)
 
-    assert response.body == b"moved"
+    assert body == b"moved"
 
 
 def test_rejects_redirect_to_host_outside_allow_list(server):

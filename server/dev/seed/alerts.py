@@ -7,7 +7,7 @@ from pydantic import BaseModel
 from dev.seed.files import load_seed_file
 from dev.seed.identifiers import build_sample_id
 from limni.alerts.models import Alert, AlertType
-from limni.database import get_current_time
+from limni.clock import get_current_time
 from limni.sites.models import Site
 
 

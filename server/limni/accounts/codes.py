@@ -7,7 +7,7 @@ from datetime import timedelta
 from sqlalchemy import delete
 
 from limni.accounts.models import SignInCode
-from limni.database import get_current_time
+from limni.clock import get_current_time
 from limni.extensions import db
 
 CODE_LIFETIME_MINUTES = 15

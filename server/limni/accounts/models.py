@@ -2,7 +2,7 @@ import uuid
 from datetime import datetime
 
 from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint, false
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column
 
 from limni.database import Base, TimestampDefaultNow, UuidPrimaryKey
 
@@ -18,10 +18,6 @@ class User(Base):
     notify_practicable: Mapped[bool] = mapped_column(server_default=false())
     created_at: Mapped[TimestampDefaultNow]
 
-    favourites: Mapped[list["Favourite"]] = relationship(
-        order_by="Favourite.position", cascade="all, delete-orphan", passive_deletes=True
-    )
-
 
 class UserSession(Base):
     """A signed-in device. Its token is valid only while this row exists."""
@@ -32,10 +28,7 @@ class UserSession(Base):
     user_id: Mapped[uuid.UUID] = mapped_column(
         ForeignKey("users.id", ondelete="CASCADE"), index=True
     )
-    created_at: Mapped[TimestampDefaultNow]
     expires_at: Mapped[datetime]
-
-    user: Mapped[User] = relationship()
 
 
 class SignInCode(Base):

@@ -10,8 +10,8 @@ from jwt import Key
 from sqlalchemy import delete, select
 
 from limni.accounts.models import User, UserSession
+from limni.clock import get_current_time
 from limni.config import get_settings
-from limni.database import get_current_time
 from limni.errors import ApiError, ErrorCode, build_error_response
 from limni.extensions import db, jwt
 

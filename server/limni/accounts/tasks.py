@@ -2,7 +2,7 @@ from celery import shared_task
 from sqlalchemy import delete
 
 from limni.accounts.models import SignInCode, UserSession
-from limni.database import get_current_time
+from limni.clock import get_current_time
 from limni.extensions import db
 
 

@@ -11,7 +11,8 @@ from flask_wtf import FlaskForm
 
 from limni.admin.fields import VersionField
 from limni.admin.permissions import OwnedRow, get_current_editor, require_change_permission
-from limni.database import Base, get_current_time
+from limni.clock import get_current_time
+from limni.database import Base
 from limni.extensions import db
 from limni.organisations.models import Audited
 

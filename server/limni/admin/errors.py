@@ -36,7 +36,7 @@ MESSAGES_BY_STATUS: dict[int, tuple[str, str]] = {
 
 def register_error_pages(blueprint: Blueprint) -> None:
     # A URL that matches no rule belongs to no blueprint, and would get the API's JSON 404.
-    blueprint.add_url_rule("/<path:path>", view_func=refuse_unknown_path)
+    blueprint.add_url_rule("/<path:path>", view_func=refuse_unknown_path, methods=["GET", "POST"])
     blueprint.register_error_handler(HTTPException, handle_http_exception)
     blueprint.register_error_handler(HTTPStatus.REQUEST_ENTITY_TOO_LARGE, handle_oversized_request)
     blueprint.register_error_handler(CSRFError, handle_csrf_error)

@@ -19,9 +19,10 @@ from wtforms import (
 from wtforms.form import BaseForm
 from wtforms.validators import StopValidation
 
-from limni.admin.formatting import EDITOR_TIMEZONE, format_decimal
+from limni.admin.formatting import format_decimal
 from limni.admin.labels import get_label
 from limni.admin.permissions import get_current_editor, is_operator
+from limni.clock import LOCAL_TIMEZONE
 from limni.extensions import db
 from limni.organisations.models import Organisation
 
@@ -100,7 +101,7 @@ class DecimalCommaField(Field):
 
 
 class LocalTimeField(Field):
-    """A minute typed in EDITOR_TIMEZONE and held in UTC. A skipped or repeated one is refused."""
+    """A minute typed in LOCAL_TIMEZONE and held in UTC. A skipped or repeated one is refused."""
 
     data: datetime | None
     widget = widgets.DateTimeLocalInput()
@@ -119,12 +120,12 @@ class LocalTimeField(Field):
 
 
 def format_input_time(instant: datetime | None) -> str:
-    return f"{instant.astimezone(EDITOR_TIMEZONE):%Y-%m-%dT%H:%M}" if instant else ""
+    return f"{instant.astimezone(LOCAL_TIMEZONE):%Y-%m-%dT%H:%M}" if instant else ""
 
 
 def parse_input_time(text: str) -> datetime:
     try:
-        local_time = datetime.strptime(text, "%Y-%m-%dT%H:%M").replace(tzinfo=EDITOR_TIMEZONE)
+        local_time = datetime.strptime(text, "%Y-%m-%dT%H:%M").replace(tzinfo=LOCAL_TIMEZONE)
     except ValueError:
         raise ValueError("Enter a date and a time.") from None
     if not MIN_YEAR <= local_time.year <= MAX_YEAR:

@@ -2,12 +2,10 @@
 
 from datetime import datetime, timedelta
 from decimal import Decimal
-from zoneinfo import ZoneInfo
 
-from limni.database import get_current_time
+from limni.clock import LOCAL_TIMEZONE, get_current_time
 from limni.readings.models import Measure
 
-EDITOR_TIMEZONE = ZoneInfo("Europe/Paris")
 DECIMAL_PLACES = {Measure.LEVEL: 2, Measure.FLOW: 1}
 
 
@@ -28,7 +26,7 @@ def format_count(count: int, noun: str | None = None) -> str:
 
 
 def format_time(instant: datetime) -> str:
-    local_time = instant.astimezone(EDITOR_TIMEZONE)
+    local_time = instant.astimezone(LOCAL_TIMEZONE)
     return f"{local_time.day} {local_time:%b %Y, %H:%M}"
 
 

@@ -11,9 +11,9 @@ class PendingUpload(Base):
 
     __tablename__ = "pending_uploads"
 
+    # The content is at `get_temporary_path(id)`.
     id: Mapped[UuidPrimaryKey]
     editor_id: Mapped[uuid.UUID] = mapped_column(
         ForeignKey("editors.id", ondelete="CASCADE"), unique=True
     )
     filename: Mapped[str]
-    content: Mapped[bytes]

@@ -3,7 +3,8 @@
 import uuid
 from datetime import timedelta
 
-from flask import Flask, Response, redirect, request, url_for
+from flask import Flask, Request, Response, redirect, request, url_for
+from flask.sessions import SecureCookieSession, SecureCookieSessionInterface
 from flask.typing import ResponseReturnValue
 from flask_login import LoginManager
 from flask_wtf import CSRFProtect
@@ -23,7 +24,15 @@ MULTIPART_OVERHEAD_BYTES = 16 * 1024
 csrf = CSRFProtect()
 
 
+class BackOfficeSessionInterface(SecureCookieSessionInterface):
+    """Opens no session for API requests, where it would take a tenth of a cache hit's time."""
+
+    def open_session(self, app: Flask, request: Request) -> SecureCookieSession | None:
+        return super().open_session(app, request) if request.path.startswith("/admin") else None
+
+
 def configure_sessions(app: Flask) -> None:
+    app.session_interface = BackOfficeSessionInterface()
     app.config.update(
         SESSION_COOKIE_NAME="limni_admin",
         SESSION_COOKIE_PATH="/admin",

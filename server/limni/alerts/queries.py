@@ -5,7 +5,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import joinedload
 
 from limni.alerts.models import Alert
-from limni.database import get_current_time
+from limni.clock import get_current_time
 from limni.extensions import db
 from limni.sites.models import Site
 

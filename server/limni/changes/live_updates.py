@@ -8,9 +8,9 @@ import psycopg
 from flask import Flask
 from flask_socketio import SocketIO
 
+from limni.changes.connections import open_connection
 from limni.changes.models import CHANGE_CHANNEL, Resource
 from limni.config import Settings
-from limni.extensions import CONNECT_ARGUMENTS, db
 
 logger = logging.getLogger(__name__)
 
@@ -36,9 +36,9 @@ def register_live_updates(app: Flask, settings: Settings) -> None:
     SocketIO(app, **options)
 
 
-def listen_for_changes(conninfo: str) -> Iterator[str]:
+def listen_for_changes(database_url: str) -> Iterator[str]:
     """Yield the resource of each committed change, until the connection fails."""
-    with psycopg.connect(conninfo, autocommit=True, **CONNECT_ARGUMENTS) as connection:
+    with open_connection(database_url) as connection:
         connection.execute(f"LISTEN {CHANGE_CHANNEL}")
         # Notifications sent before LISTEN are lost, so any resource may have changed.
         yield from Resource
@@ -46,10 +46,10 @@ def listen_for_changes(conninfo: str) -> Iterator[str]:
             yield notification.payload
 
 
-def forward_changes(socketio: SocketIO, conninfo: str) -> None:
+def forward_changes(socketio: SocketIO, database_url: str) -> None:
     while True:
         try:
-            for resource in listen_for_changes(conninfo):
+            for resource in listen_for_changes(database_url):
                 socketio.emit("changed", {"resource": resource})
         except psycopg.Error as error:
             logger.error("Live updates lost the database and will reconnect: %s", error)
@@ -58,7 +58,6 @@ def forward_changes(socketio: SocketIO, conninfo: str) -> None:
 
 def start_change_listener(app: Flask) -> None:
     """Start this process's one LISTEN task. Call it after the fork."""
-    with app.app_context():
-        conninfo = db.engine.url.set(drivername="postgresql").render_as_string(hide_password=False)
+    settings: Settings = app.extensions["settings"]
     socketio: SocketIO = app.extensions["socketio"]
-    socketio.start_background_task(forward_changes, socketio, conninfo)
+    socketio.start_background_task(forward_changes, socketio, settings.database_url)

@@ -10,13 +10,12 @@ from http import HTTPStatus
 from threading import Lock
 
 from flask import Flask, Response, current_app, make_response, request
-from sqlalchemy import create_engine
 from werkzeug.http import generate_etag, quote_etag
 
 from limni.changes.models import Resource
 from limni.changes.revisions import RevisionReader
-from limni.database import get_current_time
-from limni.extensions import CONNECT_ARGUMENTS, limiter
+from limni.clock import get_current_time
+from limni.extensions import limiter
 
 View = Callable[[], object]
 ExpiryQuery = Callable[[], datetime | None]
@@ -99,8 +98,4 @@ def is_cached_view_requested() -> bool:
 
 
 def register_response_cache(app: Flask, database_url: str) -> None:
-    # With a connection of its own, a cache hit never waits for the main pool.
-    engine = create_engine(
-        database_url, isolation_level="AUTOCOMMIT", pool_size=1, connect_args=CONNECT_ARGUMENTS
-    )
-    app.extensions["response_cache"] = ResponseCache(RevisionReader(engine))
+    app.extensions["response_cache"] = ResponseCache(RevisionReader(database_url))

@@ -3,9 +3,9 @@
 import time
 from threading import Lock
 
-from sqlalchemy import Engine
-from sqlalchemy.exc import OperationalError
+import psycopg
 
+from limni.changes.connections import open_connection
 from limni.changes.models import Resource
 
 REVISIONS_QUERY = (
@@ -16,8 +16,10 @@ REVISIONS_QUERY = (
 class RevisionReader:
     """Lets concurrent requests share one query, provided that it started after they arrived."""
 
-    def __init__(self, engine: Engine) -> None:
-        self.engine = engine
+    def __init__(self, database_url: str) -> None:
+        self._database_url = database_url
+        # With a connection of its own, a cache hit never waits for the pool.
+        self._connection: psycopg.Connection | None = None
         self._lock = Lock()
         self._revisions: dict[str, str] = {}
         self._queried_at = float("-inf")
@@ -30,19 +32,21 @@ class RevisionReader:
         with self._lock:
             if self._queried_at <= requested_at:
                 started_at = time.monotonic()
-                self._revisions = self._query_with_reconnect()
+                self._revisions = self._query_revisions()
                 self._queried_at = started_at
             return self._revisions.get(resource)
 
-    def _query_with_reconnect(self) -> dict[str, str]:
-        # Retrying replaces `pool_pre_ping`, which would double the round trips of every request.
-        try:
-            return self._query_revisions()
-        except OperationalError as error:
-            if not error.connection_invalidated:
-                raise
-            return self._query_revisions()
+    def close(self) -> None:
+        if self._connection:
+            self._connection.close()
+            self._connection = None
 
     def _query_revisions(self) -> dict[str, str]:
-        with self.engine.connect() as connection:
-            return dict(connection.exec_driver_sql(REVISIONS_QUERY).all())
+        if self._connection:
+            try:
+                return dict(self._connection.execute(REVISIONS_QUERY).fetchall())
+            except psycopg.OperationalError:
+                # The database may have restarted since the previous query.
+                self.close()
+        self._connection = open_connection(self._database_url)
+        return dict(self._connection.execute(REVISIONS_QUERY).fetchall())

@@ -65,7 +65,8 @@ def pull_readings(source: GaugeSource) -> None:
             executor.submit(run_pull, current_app.app_context(), name, pull)
             for name, pull in pulls.items()
         ]
-    if False in [future.result() for future in futures]:
+    outcomes = [future.result() for future in futures]
+    if not all(outcomes):
         raise click.exceptions.Exit(1)
 
 

@@ -43,13 +43,13 @@ def pull_feed(feed: Feed) -> ImportReport:
 
 
 def _fetch_and_store(feed: Feed) -> ImportReport:
-    response = fetch_url(
+    body = fetch_url(
         feed.url,
         timeout_seconds=FEED_TIMEOUT_SECONDS,
         max_bytes=MAX_FILE_BYTES,
         allowed_hosts=get_settings().fetch_allowed_hosts,
     )
-    return store_import(response.body, _list_gauges(feed))
+    return store_import(body, _list_gauges(feed))
 
 
 def _list_gauges(feed: Feed) -> Sequence[Gauge]:

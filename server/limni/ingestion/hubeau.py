@@ -70,9 +70,9 @@ def fetch_pages(base_url: str, station_codes: Collection[str], start: datetime) 
 
 
 def _fetch_page(url: httpx.URL) -> Page:
-    response = fetch_url(str(url), timeout_seconds=PAGE_TIMEOUT_SECONDS, max_bytes=MAX_PAGE_BYTES)
+    body = fetch_url(str(url), timeout_seconds=PAGE_TIMEOUT_SECONDS, max_bytes=MAX_PAGE_BYTES)
     try:
-        return Page.model_validate_json(response.body)
+        return Page.model_validate_json(body)
     except ValidationError as error:
         detail = error.errors(include_input=False)[0]
         cause = ": ".join([*map(str, detail["loc"]), detail["msg"]])

@@ -2,10 +2,9 @@ import uuid
 from datetime import datetime
 
 from sqlalchemy import ForeignKey, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column
 
 from limni.database import Base, IntegerPrimaryKey
-from limni.organisations.models import Organisation
 
 
 class SourceStatus(Base):
@@ -24,11 +23,9 @@ class SourceStatus(Base):
     last_error_at: Mapped[datetime | None]
     newest_reading_at: Mapped[datetime | None]
 
-    organisation: Mapped[Organisation | None] = relationship()
-
 
 class GaugePull(Base):
-    """The time of a gauge's last complete pull. A gauge with no row has never been pulled."""
+    """A gauge's last complete pull. The next pull backfills a gauge that has no row."""
 
     __tablename__ = "gauge_pulls"
 
@@ -36,5 +33,7 @@ class GaugePull(Base):
         ForeignKey("gauges.id", ondelete="CASCADE"), primary_key=True
     )
     pulled_at: Mapped[datetime]
+    # Unlike the readings table, it ignores uploads and the pages of a pull that failed.
+    newest_reading_at: Mapped[datetime | None]
     # The station code and measures that were requested. Editing either causes a new backfill.
     request_key: Mapped[str]

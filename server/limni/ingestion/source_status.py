@@ -6,7 +6,7 @@ from collections.abc import Callable
 from sqlalchemy import func
 from sqlalchemy.dialects.postgresql import insert
 
-from limni.database import get_current_time
+from limni.clock import get_current_time
 from limni.extensions import db
 from limni.ingestion.errors import ReadingsFileError
 from limni.ingestion.file_import import ImportReport

@@ -6,8 +6,8 @@ from datetime import timedelta
 
 from celery import shared_task
 
+from limni.clock import get_current_time
 from limni.config import get_settings
-from limni.database import get_current_time
 from limni.ingestion import feeds, flood_service
 from limni.organisations.models import Organisation
 from limni.upstream import HostNotAllowedError, UpstreamError

@@ -117,8 +117,6 @@ def compare_readings(
 
 
 def _stage_rows(rows: Iterable[ReadingRow]) -> None:
-    # The cost estimate of the per-row subquery triggers JIT compilation, which only adds time.
-    db.session.execute(text("SET LOCAL jit = off"))
     db.session.execute(text(CREATE_STAGING_TABLE))
     connection = cast(psycopg.Connection, db.session.connection().connection.driver_connection)
     with connection.cursor() as cursor, cursor.copy(COPY_TO_STAGING_TABLE) as copy:

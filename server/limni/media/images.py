@@ -12,8 +12,9 @@ TOO_MANY_PIXELS_MESSAGE = f"The image is larger than {MAX_PIXEL_COUNT // 1_000_0
 # The short side of a much narrower image would be scaled down to zero pixels.
 MAX_ASPECT_RATIO = 100
 INPUT_FORMATS = ("JPEG", "PNG", "WEBP", "AVIF", "GIF")
+IMAGE_EDGE_PIXELS = 2560
+THUMBNAIL_EDGE_PIXELS = 600
 JPEG_QUALITY = 80
-
 # ImageOps.exif_transpose also rewrites the EXIF block, which fails on a tag of the wrong type.
 TRANSPOSE_BY_ORIENTATION = {
     2: Image.Transpose.FLIP_LEFT_RIGHT,
@@ -28,6 +29,14 @@ TRANSPOSE_BY_ORIENTATION = {
 
 class ImageError(ValueError):
     """The file is refused. The message gives the reason, for the editor who sent it."""
+
+
+def build_image_and_thumbnail(content: bytes) -> tuple[bytes, bytes]:
+    """Return the JPEG files to store for `content`, or raise `ImageError`."""
+    image = decode_image(content, IMAGE_EDGE_PIXELS)
+    image_content = encode_jpeg(image)
+    image.thumbnail((THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS))
+    return image_content, encode_jpeg(image)
 
 
 def decode_image(content: bytes, max_edge_pixels: int) -> Image.Image:

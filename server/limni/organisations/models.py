@@ -5,13 +5,13 @@ from flask_login import UserMixin
 from sqlalchemy import CheckConstraint, ForeignKey, false, func
 from sqlalchemy.orm import Mapped, declared_attr, mapped_column, relationship
 
+from limni.clock import get_current_time
 from limni.database import (
     Base,
     TimestampDefaultNow,
     UuidPrimaryKey,
     Versioned,
     build_enum_type,
-    get_current_time,
 )
 
 

@@ -1,49 +1,66 @@
 """The `flask gauges` command group."""
 
 import re
+import uuid
 
 import click
 from flask.cli import AppGroup
-from sqlalchemy import func, select
 
 from limni.extensions import db
-from limni.organisations.models import Organisation
-from limni.readings.models import GAUGE_ID_PATTERN, Gauge, GaugeMeasures, GaugeSource
+from limni.organisations.queries import find_organisation
+from limni.readings.models import (
+    GAUGE_ID_PATTERN,
+    RESERVED_GAUGE_IDS,
+    Gauge,
+    GaugeMeasures,
+    GaugeSource,
+)
+from limni.readings.station_codes import (
+    FLOOD_SERVICE_CODE_RULE,
+    is_station_code_valid,
+    list_station_gauge_ids,
+)
 
 gauges_cli = AppGroup("gauges", help="Manage gauges.")
 
 
-def find_organisation(name: str) -> Organisation:
-    organisation = db.session.scalar(
-        select(Organisation).where(func.lower(Organisation.name) == func.lower(name))
-    )
-    if organisation is None:
-        raise click.ClickException(f"--organisation {name!r} does not exist.")
-    return organisation
-
-
-def validate_new_gauge(gauge: Gauge) -> None:
-    if not re.fullmatch(GAUGE_ID_PATTERN, gauge.id):
+def validate_gauge_id(gauge_id: str) -> None:
+    if not re.fullmatch(GAUGE_ID_PATTERN, gauge_id):
         raise click.ClickException(
-            f"ID {gauge.id!r} must be 1 to 64 letters, digits, dots, hyphens or underscores, "
+            f"ID {gauge_id!r} must be 1 to 64 letters, digits, dots, hyphens or underscores, "
             "and start with a letter or a digit."
         )
-    if not gauge.station_code:
+    if gauge_id in RESERVED_GAUGE_IDS:
+        raise click.ClickException(f"ID {gauge_id!r} is reserved.")
+    if db.session.get(Gauge, gauge_id):
+        raise click.ClickException(f"Gauge {gauge_id!r} already exists.")
+
+
+def validate_station_code(gauge: Gauge) -> None:
+    code = gauge.station_code
+    if not code:
         raise click.ClickException("--station-code is empty.")
-    if db.session.get(Gauge, gauge.id):
-        raise click.ClickException(f"Gauge {gauge.id!r} already exists.")
-    duplicate_id = db.session.scalar(
-        select(Gauge.id).where(
-            Gauge.source == gauge.source,
-            Gauge.station_code == gauge.station_code,
-            (Gauge.source == GaugeSource.FLOOD_SERVICE)
-            | (Gauge.organisation_id == gauge.organisation_id),
-        )
-    )
-    if duplicate_id:
+    if not is_station_code_valid(gauge.source, code):
+        raise click.ClickException(f"--station-code {code!r} is invalid. {FLOOD_SERVICE_CODE_RULE}")
+    if gauge_ids := list_station_gauge_ids(gauge.source, code, gauge.organisation_id):
         raise click.ClickException(
-            f"--station-code {gauge.station_code!r} already belongs to gauge {duplicate_id!r}."
+            f"--station-code {code!r} already belongs to gauge {gauge_ids[0]!r}."
         )
+
+
+def resolve_organisation_id(name: str | None, source: GaugeSource) -> uuid.UUID | None:
+    if name is None:
+        if source is GaugeSource.PARTNER:
+            raise click.ClickException("--organisation is required with --source PARTNER.")
+        return None
+    organisation = find_organisation(name)
+    if organisation is None:
+        raise click.ClickException(f"--organisation {name!r} does not exist.")
+    if source not in (GaugeSource.FLOOD_SERVICE, GaugeSource(organisation.kind)):
+        raise click.ClickException(
+            f"--source must be {organisation.kind} or FLOOD_SERVICE for --organisation {name!r}."
+        )
+    return organisation.id
 
 
 @click.command("add")
@@ -68,9 +85,10 @@ def add_gauge(
         station_code=station_code.strip(),
         measures=measures,
         name=name,
-        organisation_id=find_organisation(organisation).id if organisation else None,
+        organisation_id=resolve_organisation_id(organisation, source),
     )
-    validate_new_gauge(gauge)
+    validate_gauge_id(gauge_id)
+    validate_station_code(gauge)
     db.session.add(gauge)
     db.session.commit()
     click.echo(f"Added gauge {gauge_id}.")

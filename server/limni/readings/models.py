@@ -10,6 +10,8 @@ from limni.organisations.models import Organisation
 
 MAX_HISTORY_DAYS = 30
 GAUGE_ID_PATTERN = "^[A-Za-z0-9][A-Za-z0-9._-]{0,63}$"
+# /admin/gauges/new is the form that creates a gauge.
+RESERVED_GAUGE_IDS = ["new"]
 
 
 class Measure(StrEnum):

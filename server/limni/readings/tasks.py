@@ -4,8 +4,8 @@ from datetime import timedelta
 from celery import shared_task
 from sqlalchemy import delete, select
 
+from limni.clock import get_current_time
 from limni.config import get_settings
-from limni.database import get_current_time
 from limni.extensions import db
 from limni.readings.models import Gauge, Measure, Reading
 

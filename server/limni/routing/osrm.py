@@ -77,7 +77,7 @@ def _fetch_body(base_url: str, origin: Position, destination: Position) -> bytes
             },
             timeout_seconds=TIMEOUT_SECONDS,
             max_bytes=MAX_RESPONSE_BYTES,
-        ).body
+        )
     except UpstreamStatusError as error:
         # OSRM reports NoRoute and NoSegment in the body of a 400 response.
         if error.status_code == HTTPStatus.BAD_REQUEST:

@@ -51,7 +51,7 @@ class ForecastResponse(BaseModel):
 
 def fetch_snapshot(base_url: str, lat: float, lon: float) -> WeatherSnapshot:
     """Return the weather at a position as an unsaved snapshot, or raise `UpstreamError`."""
-    response = fetch_url(
+    body = fetch_url(
         f"{base_url}/v1/forecast",
         # The default units are °C, km/h and mm.
         params={
@@ -66,7 +66,7 @@ def fetch_snapshot(base_url: str, lat: float, lon: float) -> WeatherSnapshot:
         max_bytes=MAX_RESPONSE_BYTES,
     )
     try:
-        forecast = ForecastResponse.model_validate_json(response.body)
+        forecast = ForecastResponse.model_validate_json(body)
     except ValidationError as error:
         raise UpstreamError(f"response is not an Open-Meteo forecast: {error}") from error
     return WeatherSnapshot(

@@ -5,7 +5,7 @@ from limni.config import get_settings
 from limni.errors import ApiError, ErrorCode
 from limni.weather.models import WeatherSnapshot
 from limni.weather.schemas import WeatherQuerySchema, WeatherSnapshotSchema
-from limni.weather.snapshots import SiteNotFoundError, get_snapshot
+from limni.weather.snapshots import SiteNotFoundError, load_snapshot
 
 blueprint = ApiBlueprint("weather", __name__, description="Weather at a site.")
 
@@ -22,7 +22,7 @@ def get_weather(site_id: uuid.UUID) -> WeatherSnapshot:
     if weather_url is None:
         raise ApiError(ErrorCode.FEATURE_DISABLED, "WEATHER_URL is not set on this server.")
     try:
-        snapshot = get_snapshot(weather_url, site_id)
+        snapshot = load_snapshot(weather_url, site_id)
     except SiteNotFoundError as error:
         raise ApiError(ErrorCode.NOT_FOUND, f"siteId {site_id} does not exist.") from error
     if snapshot is None:

@@ -15,7 +15,7 @@ from typing import NamedTuple
 from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
 
-from limni.database import get_current_time
+from limni.clock import get_current_time
 from limni.extensions import db
 from limni.sites.models import Site
 from limni.upstream import UpstreamError
@@ -55,7 +55,7 @@ class CacheEntry(NamedTuple):
         return is_running or elapsed >= RETRY_INTERVAL
 
 
-def get_snapshot(base_url: str, site_id: uuid.UUID) -> WeatherSnapshot | None:
+def load_snapshot(base_url: str, site_id: uuid.UUID) -> WeatherSnapshot | None:
     """Return a fresh snapshot or, while the upstream fails, the last one, if there is any."""
     entry = _load_entry(site_id)
     if not entry.is_refresh_pending():

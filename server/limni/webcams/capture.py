@@ -4,8 +4,8 @@ from io import BytesIO
 
 from sqlalchemy import case, update
 
+from limni.clock import get_current_time
 from limni.config import get_settings
-from limni.database import get_current_time
 from limni.extensions import db
 from limni.media.images import MAX_IMAGE_BYTES, ImageError
 from limni.media.storage import store_image
@@ -37,10 +37,10 @@ def capture_webcam(webcam_id: uuid.UUID, source_url: str) -> None:
 
 
 def _download_image(source_url: str) -> str:
-    response = fetch_url(
+    body = fetch_url(
         source_url,
         timeout_seconds=TIMEOUT_SECONDS,
         max_bytes=MAX_IMAGE_BYTES,
         allowed_hosts=get_settings().fetch_allowed_hosts,
     )
-    return store_image(BytesIO(response.body))
+    return store_image(BytesIO(body))

@@ -150,12 +150,6 @@ def upgrade() -> None:
         "user_sessions",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "created_at",
-            sa.DateTime(timezone=True),
-            server_default=sa.text("now()"),
-            nullable=False,
-        ),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id"), ondelete="CASCADE"
@@ -211,6 +205,8 @@ def upgrade() -> None:
         "gauge_pulls",
         sa.Column("gauge_id", sa.Text(), nullable=False),
         sa.Column("pulled_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("newest_reading_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("request_key", sa.Text(), nullable=False),
         sa.ForeignKeyConstraint(
             ["gauge_id"], ["gauges.id"], name=op.f("fk_gauge_pulls_gauge_id"), ondelete="CASCADE"
         ),
@@ -485,42 +481,51 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_bands")),
     )
     op.create_index(op.f("ix_bands_threshold_id"), "bands", ["threshold_id"], unique=False)
+    op.create_table(
+        "weather_refreshes",
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["site_id"], ["sites.id"], name=op.f("fk_weather_refreshes_site_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("site_id", name=op.f("pk_weather_refreshes")),
+    )
+    op.create_table(
+        "pending_uploads",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("editor_id", sa.Uuid(), nullable=False),
+        sa.Column("filename", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["editor_id"],
+            ["editors.id"],
+            name=op.f("fk_pending_uploads_editor_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_uploads")),
+        sa.UniqueConstraint("editor_id", name=op.f("uq_pending_uploads_editor_id")),
+    )
 
 
 def downgrade() -> None:
-    op.drop_index(op.f("ix_bands_threshold_id"), table_name="bands")
+    op.drop_table("pending_uploads")
+    op.drop_table("weather_refreshes")
     op.drop_table("bands")
     op.drop_table("webcams")
     op.drop_table("weather_snapshots")
     op.drop_table("thresholds")
-    op.drop_index(op.f("ix_photos_site_id"), table_name="photos")
     op.drop_table("photos")
-    op.drop_index(op.f("ix_favourites_site_id"), table_name="favourites")
     op.drop_table("favourites")
-    op.drop_index(op.f("ix_alert_sites_site_id"), table_name="alert_sites")
     op.drop_table("alert_sites")
-    op.drop_index(op.f("ix_sites_organisation_id"), table_name="sites")
-    op.drop_index(op.f("ix_sites_level_gauge_id"), table_name="sites")
-    op.drop_index(op.f("ix_sites_flow_gauge_id"), table_name="sites")
     op.drop_table("sites")
     op.drop_table("readings")
     op.drop_table("gauge_pulls")
-    op.drop_index(op.f("ix_alerts_organisation_id"), table_name="alerts")
-    op.drop_index(op.f("ix_alerts_ends_at"), table_name="alerts")
     op.drop_table("alerts")
-    op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
     op.drop_table("source_statuses")
-    op.drop_index(
-        "uq_gauges_source_station_code",
-        table_name="gauges",
-        postgresql_where=sa.text("source = 'FLOOD_SERVICE' OR organisation_id IS NULL"),
-    )
     op.drop_table("gauges")
-    op.drop_index(op.f("ix_editors_organisation_id"), table_name="editors")
     op.drop_table("editors")
     op.drop_table("users")
-    op.drop_index(op.f("ix_sign_in_codes_email"), table_name="sign_in_codes")
     op.drop_table("sign_in_codes")
     op.drop_table("revisions")
     op.drop_table("organisations")

@@ -2,11 +2,12 @@ from datetime import timedelta
 
 import pytest
 import time_machine
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from limni.accounts.models import SignInCode, User, UserSession
 from limni.accounts.tasks import delete_expired_credentials
-from limni.database import get_current_time
+from limni.admin.listing import count_rows
+from limni.clock import get_current_time
 from limni.extensions import db
 from tests.accounts.support import (
     EMAIL,
@@ -20,10 +21,6 @@ from tests.accounts.support import (
 
 def advance_time(**duration):
     return time_machine.travel(get_current_time() + timedelta(**duration))
-
-
-def count_rows(model):
-    return db.session.scalar(select(func.count()).select_from(model))
 
 
 def test_first_sign_in_creates_a_profile_with_notifications_off(client):

@@ -53,8 +53,10 @@ class Page:
         return self.find_button(label) is not None
 
     def find_button(self, label):
-        buttons = self.html.select("button")
-        return next((b for b in buttons if label in (get_text(b), b.get("aria-label"))), None)
+        for button in self.html.select("button"):
+            if label in (get_text(button), button.get("aria-label")):
+                return button
+        return None
 
     def submit_form(self, button_label, /, **values):
         """Press the button, with `values` typed over the form's current values."""

@@ -1,11 +1,13 @@
 """Builds a request for every back office route, so that a new route is tested by default."""
 
 from datetime import timedelta
+from io import BytesIO
 
 from flask import current_app
+from werkzeug.datastructures import FileStorage
 
-from limni.admin.models import PendingUpload
-from limni.database import get_current_time
+from limni.admin.uploads.pending import replace_upload
+from limni.clock import get_current_time
 from limni.ingestion.models import SourceStatus
 from limni.organisations.models import OrganisationKind
 from limni.sites.models import ActivityCode, Photo
@@ -33,7 +35,9 @@ def create_route_arguments(text):
     alert = factories.create_alert([site], organisation, title=text, body=text, updated_by=editor)
     webcam = factories.create_webcam(site, source_url=text, last_error=text)
     factories.save_row(
-        SourceStatus(organisation=organisation, last_error=text, last_error_at=get_current_time())
+        SourceStatus(
+            organisation_id=organisation.id, last_error=text, last_error_at=get_current_time()
+        )
     )
     return {
         "organisation_id": organisation.id,
@@ -45,7 +49,7 @@ def create_route_arguments(text):
         "activity": "CANOE_KAYAK",
         "alert_id": alert.id,
         "webcam_id": webcam.id,
-        "upload_id": create_upload(editor, text).id,
+        "upload_id": create_upload(editor, text),
         "path": "unknown",
     }
 
@@ -54,8 +58,7 @@ def create_upload(editor, text):
     content = (
         f"station\ttime\tflow (m3/s)\n{text}\t2020-06-14 09:00\t1\nother{text}\t{text}\t{text}"
     )
-    upload = PendingUpload(editor_id=editor.id, filename=text, content=content.encode())
-    return factories.save_row(upload)
+    return replace_upload(editor.id, FileStorage(BytesIO(content.encode()), filename=text))
 
 
 def build_urls(method, arguments):

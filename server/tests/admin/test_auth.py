@@ -76,10 +76,18 @@ def test_failures_from_many_addresses_are_limited_per_account(anonymous_browser,
     assert anonymous_browser.sign_in(editor.email).status_code == 429
 
 
-def test_successful_sign_ins_are_not_rate_limited(anonymous_browser, editor):
+def test_successful_sign_ins_do_not_count_as_failures(anonymous_browser, editor):
     paths = {anonymous_browser.sign_in(editor.email).path for _ in range(11)}
 
     assert paths == {"/admin/"}
+
+
+def test_sign_in_is_refused_after_60_attempts_in_a_minute(anonymous_browser, editor, time_machine):
+    time_machine.move_to("2026-06-01T12:00Z", tick=False)
+    for _ in range(60):
+        anonymous_browser.sign_in(editor.email)
+
+    assert anonymous_browser.sign_in(editor.email).status_code == 429
 
 
 def test_sign_out_ends_the_session(browser):

@@ -1,8 +1,7 @@
 import pytest
-from sqlalchemy import event
 
-from limni.extensions import db
 from tests.admin.routes import build_urls, create_route_arguments, create_upload
+from tests.databases import count_queries
 
 MARKUP = """x'"></title></textarea></select><marquee onstart="alert(1)">{{ 7 * 7 }}"""
 
@@ -27,21 +26,13 @@ PARTNER_ENDPOINTS = {
 }
 
 
-def count_queries(browser, url):
-    statements = []
-
-    def record_statement(connection, cursor, statement, *other_arguments):
-        statements.append(statement)
-
-    event.listen(db.engine, "before_cursor_execute", record_statement)
-    browser.open_page(url)
-    event.remove(db.engine, "before_cursor_execute", record_statement)
-    return len(statements)
+def count_page_queries(browser, url):
+    return count_queries(lambda: browser.open_page(url))
 
 
 @pytest.fixture
 def page_urls(editor):
-    arguments = create_route_arguments(MARKUP) | {"upload_id": create_upload(editor, MARKUP).id}
+    arguments = create_route_arguments(MARKUP) | {"upload_id": create_upload(editor, MARKUP)}
     return list(build_urls("GET", arguments).values())
 
 
@@ -124,9 +115,9 @@ def test_every_script_and_stylesheet_is_served_locally(browser, page_urls):
 
 
 def test_query_count_per_page_does_not_grow_with_the_data(browser, page_urls):
-    initial_counts = {url: count_queries(browser, url) for url in page_urls}
+    initial_counts = {url: count_page_queries(browser, url) for url in page_urls}
 
     for index in range(10):
         create_route_arguments(f"Partner {index}")
 
-    assert {url: count_queries(browser, url) for url in page_urls} == initial_counts
+    assert {url: count_page_queries(browser, url) for url in page_urls} == initial_counts

@@ -5,7 +5,7 @@ from sqlalchemy import select
 
 from limni.extensions import db
 from limni.readings.models import Gauge, Measure, Reading
-from tests.factories import create_gauge, create_reading, create_site
+from tests.factories import create_gauge, create_organisation, create_reading, create_site
 
 GAUGE_VALUES = {"id": "argentat", "station_code": "ARG1", "measures": "BOTH"}
 
@@ -59,6 +59,26 @@ def test_duplicate_flood_service_station_is_refused(partner_browser, gauge):
     assert f"The gauge {gauge.id} already has this station code." in page.text
 
 
+@pytest.mark.parametrize("station_code", ["P*", "P1,P2", "P135 0010 01", "p135001001"])
+def test_malformed_flood_service_code_is_refused(browser, station_code):
+    page = submit_new_gauge(browser, source="FLOOD_SERVICE", station_code=station_code)
+
+    assert page.list_invalid_fields() == ["station_code"]
+
+
+def test_code_that_a_feed_would_match_to_two_gauges_is_refused(browser):
+    create_gauge(source="OPERATOR", station_code="arg1", organisation_id=None)
+
+    assert submit_new_gauge(browser, station_code="ARG1").list_invalid_fields() == ["station_code"]
+
+
+def test_two_partners_can_use_the_same_code(partner_browser):
+    other_partner = create_organisation(kind="PARTNER")
+    create_gauge(source="PARTNER", station_code="ARG1", organisation_id=other_partner.id)
+
+    assert "Saved the gauge." in submit_new_gauge(partner_browser, station_code="ARG1").text
+
+
 def test_unused_gauge_changes_station_without_confirmation(browser, gauge):
     save_gauge(browser, gauge, station_code="P2")
 
@@ -99,13 +119,19 @@ def test_gauge_in_use_cannot_be_deleted(browser, gauge):
     assert not page.has_button("Delete")
 
 
-def test_unused_gauge_is_deleted_with_the_readings_that_the_page_counts(browser, client, gauge):
+def test_deletion_page_counts_the_readings(browser, gauge):
     create_reading(gauge)
+
     page = browser.open_page(f"/admin/gauges/{gauge.id}/delete")
 
-    page.submit_form("Delete")
-
     assert "Its history of 1 reading is deleted." in page.text
+
+
+def test_unused_gauge_with_readings_is_deleted(browser, client, gauge):
+    create_reading(gauge)
+
+    browser.open_page(f"/admin/gauges/{gauge.id}/delete").submit_form("Delete")
+
     assert client.get("/gauges").json == []
 
 

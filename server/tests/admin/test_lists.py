@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from limni.database import get_current_time
+from limni.clock import get_current_time
 from tests.factories import create_alert, create_gauge, create_site, create_webcam
 
 

@@ -38,12 +38,15 @@ def test_invalid_value_marks_its_field(browser, field, value):
     assert create_partner(browser, **{field: value}).list_invalid_fields() == [field]
 
 
-def test_deleting_a_partner_deletes_the_editors_that_it_names(browser, partner, partner_browser):
+def test_deletion_page_names_the_editors(browser, partner, partner_editor):
     page = browser.open_page(f"/admin/organisations/{partner.id}/delete")
 
-    page.submit_form("Delete")
-
     assert "Its editor partner@example.org is deleted." in page.text
+
+
+def test_deleting_a_partner_signs_its_editors_out(browser, partner, partner_browser):
+    browser.open_page(f"/admin/organisations/{partner.id}/delete").submit_form("Delete")
+
     assert partner_browser.open_page("/admin/").path == "/admin/sign-in"
 
 

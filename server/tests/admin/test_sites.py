@@ -79,16 +79,23 @@ def test_level_only_gauge_cannot_supply_the_flow(browser):
     assert page.list_invalid_fields() == ["flow_gauge_id"]
 
 
-def test_stale_save_is_refused_and_keeps_its_input(browser):
-    site = create_site()
+def submit_stale_form(browser, site):
     stale_page = open_site_form(browser, site)
     open_site_form(browser, site).submit_form("Save site", name="First")
+    return stale_page.submit_form("Save site", name="Second")
 
-    page = stale_page.submit_form("Save site", name="Second")
+
+def test_stale_save_is_refused(browser):
+    site = create_site()
+
+    page = submit_stale_form(browser, site)
 
     assert "Someone else changed this" in page.text
-    assert page.get_field_values("name") == ["Second"]
     assert site.name == "First"
+
+
+def test_stale_save_keeps_what_was_typed(browser):
+    assert submit_stale_form(browser, create_site()).get_field_values("name") == ["Second"]
 
 
 def test_only_one_of_several_simultaneous_saves_is_applied(app, editor):

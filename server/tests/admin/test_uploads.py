@@ -6,6 +6,7 @@ from sqlalchemy import select
 
 from limni.extensions import db
 from limni.ingestion.limits import MAX_FILE_BYTES
+from limni.media.tasks import GRACE_PERIOD, delete_unreferenced_images
 from limni.readings.models import Reading
 from tests.factories import create_gauge, create_reading
 
@@ -23,7 +24,7 @@ def upload_file(browser, content, **options):
     return browser.open_page("/admin/uploads").submit_form("Preview", file=file, **options)
 
 
-def list_stored(column):
+def list_stored_values(column):
     return db.session.scalars(select(column).order_by(Reading.observed_at)).all()
 
 
@@ -31,7 +32,7 @@ def test_preview_stores_nothing(browser, gauge):
     page = upload_file(browser, FLOW_FILE)
 
     assert "2 To add" in page.list_texts(".counter")
-    assert list_stored(Reading.value) == []
+    assert list_stored_values(Reading.value) == []
 
 
 def test_preview_shows_the_stored_values_that_it_would_replace(browser, gauge):
@@ -45,7 +46,7 @@ def test_preview_shows_the_stored_values_that_it_would_replace(browser, gauge):
 def test_confirmed_preview_stores_the_readings(browser, gauge):
     upload_file(browser, FLOW_FILE).submit_form("Store readings")
 
-    assert list_stored(Reading.value) == [12.3, 13]
+    assert list_stored_values(Reading.value) == [12.3, 13]
 
 
 def test_report_counts_added_corrected_and_skipped_rows(browser, gauge):
@@ -75,13 +76,13 @@ def test_missing_unit_is_supplied_without_sending_the_file_again(browser, gauge)
 
     page.submit_form("Update preview", level_unit="cm").submit_form("Store readings")
 
-    assert list_stored(Reading.value) == [0.44]
+    assert list_stored_values(Reading.value) == [0.44]
 
 
 def test_chosen_time_zone_applies_to_the_stored_readings(browser, gauge):
     upload_file(browser, FLOW_FILE, timezone="Etc/GMT-1").submit_form("Store readings")
 
-    assert list_stored(Reading.observed_at)[0] == datetime(2020, 6, 14, 8, tzinfo=UTC)
+    assert list_stored_values(Reading.observed_at)[0] == datetime(2020, 6, 14, 8, tzinfo=UTC)
 
 
 def test_file_with_no_station_column_asks_for_the_gauge(browser, gauge):
@@ -114,7 +115,7 @@ def test_partner_cannot_choose_anothers_gauge(partner_browser, gauge):
     page = partner_browser.post_values(f"{preview_path}?gauge_id={gauge.id}")
 
     assert page.list_invalid_fields() == ["gauge_id"]
-    assert list_stored(Reading.value) == []
+    assert list_stored_values(Reading.value) == []
 
 
 def test_partner_file_writes_only_to_its_own_gauges(partner_browser, partner, gauge):
@@ -123,7 +124,7 @@ def test_partner_file_writes_only_to_its_own_gauges(partner_browser, partner, ga
 
     upload_file(partner_browser, content).submit_form("Store readings")
 
-    assert list_stored(Reading.gauge_id) == ["own"]
+    assert list_stored_values(Reading.gauge_id) == ["own"]
 
 
 def test_preview_is_private_to_its_editor(browser, partner_browser, gauge):
@@ -136,4 +137,34 @@ def test_earlier_preview_cannot_store_a_later_file(browser, gauge):
 
     earlier_page.submit_form("Store readings")
 
-    assert list_stored(Reading.value) == []
+    assert list_stored_values(Reading.value) == []
+
+
+def test_stored_file_cannot_be_stored_again(browser, gauge):
+    page = upload_file(browser, FLOW_FILE)
+    page.submit_form("Store readings")
+
+    assert page.submit_form("Store readings").status_code == 410
+
+
+def test_abandoned_file_expires_with_the_media_sweep(browser, gauge, time_machine):
+    page = upload_file(browser, FLOW_FILE)
+    time_machine.move_to(2 * GRACE_PERIOD)
+
+    delete_unreferenced_images()
+
+    assert "has expired" in page.submit_form("Store readings").text
+
+
+@pytest.mark.usefixtures("gevent_worker")
+def test_subprocess_stores_the_readings(browser, gauge):
+    upload_file(browser, FLOW_FILE, timezone="UTC").submit_form("Store readings")
+
+    assert list_stored_values(Reading.value) == [12.3, 13]
+
+
+@pytest.mark.usefixtures("gevent_worker")
+def test_refusal_by_the_subprocess_marks_the_option(browser, gauge):
+    page = upload_file(browser, "Date;Hauteur\n14/06/2020 09:00;44")
+
+    assert "level_unit" in page.list_invalid_fields()

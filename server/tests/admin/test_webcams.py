@@ -1,6 +1,6 @@
 import pytest
 
-from limni.database import get_current_time
+from limni.clock import get_current_time
 from tests.factories import create_site, create_webcam
 from tests.images import build_png, store_png
 

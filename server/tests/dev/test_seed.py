@@ -2,14 +2,15 @@ import shutil
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import func, select
+from sqlalchemy import select
 from werkzeug.security import check_password_hash
 
 from dev.seed.alerts import SAMPLE_ALERTS
 from dev.seed.database import seed_database
 from dev.seed.organisations import EDITOR_PASSWORD, OPERATOR
+from limni.admin.listing import count_rows
 from limni.alerts.models import Alert, AlertType
-from limni.database import get_current_time
+from limni.clock import get_current_time
 from limni.extensions import db
 from limni.media.queries import find_referenced_keys
 from limni.media.storage import get_image_path
@@ -23,18 +24,20 @@ def seeded_database(app):
     seed_database()
 
 
-def count_rows(model):
-    return db.session.scalar(select(func.count()).select_from(model))
-
-
 def find_operator_editor():
     return db.session.scalars(select(Editor).filter_by(email=OPERATOR.editor_email)).one()
 
 
-def test_repeated_seed_holds_30_sites_and_no_reading():
+def test_repeated_seed_holds_30_sites():
     seed_database()
 
-    assert (count_rows(Site), count_rows(Reading)) == (30, 0)
+    assert count_rows(Site) == 30
+
+
+def test_repeated_seed_stores_no_reading():
+    seed_database()
+
+    assert count_rows(Reading) == 0
 
 
 def test_editor_has_the_documented_password():

@@ -9,11 +9,20 @@ from dev.seed.database import seed_database
 from dev.upstreams.app import create_stub_app
 from dev.upstreams.stations import STATIONS
 from tests.factories import create_site
+from tests.processes import serve_stub_upstreams
 
 ARGENTAT = {"lat": 45.09244, "lon": 1.94243}
 BRIVE = {"lat": 45.16412, "lon": 1.54058}
 NEW_YORK = {"lat": 40.71, "lon": -74.01}
 OBSERVATIONS_PATH = "/flood-service/observations_tr?code_entite=P135001001&grandeur_hydro=H"
+
+
+@pytest.fixture
+def stub_settings(settings, monkeypatch):
+    """Points the application and the seed at the stub upstreams."""
+    with serve_stub_upstreams(settings) as url:
+        monkeypatch.setenv("STUB_UPSTREAMS_URL", url)
+        yield
 
 
 @pytest.fixture

@@ -19,14 +19,14 @@ FEED = build_csv(FEED_HEADER, "LAKE,2026-12-15T11:00:00Z,LEVEL,647.08,m")
 
 @pytest.fixture
 def create_partner(upstream):
-    def create(name="partner"):
+    def create_partner_with_gauge(name="partner"):
         partner = create_organisation(
             name=name, kind=OrganisationKind.PARTNER, feed_url=upstream.url_for(f"/{name}")
         )
         create_gauge(source=GaugeSource.PARTNER, station_code="LAKE", organisation_id=partner.id)
         return partner
 
-    return create
+    return create_partner_with_gauge
 
 
 @pytest.fixture
@@ -36,13 +36,21 @@ def run_pull(cli_runner):
     )
 
 
-def test_stores_readings_and_records_success(upstream, create_partner, run_pull):
-    partner = create_partner()
+def test_stores_readings(upstream, create_partner, run_pull):
+    create_partner()
     upstream.expect_request("/partner").respond_with_data(FEED)
 
     run_pull()
 
     assert list_stored_values() == [647.08]
+
+
+def test_records_success(upstream, create_partner, run_pull):
+    partner = create_partner()
+    upstream.expect_request("/partner").respond_with_data(FEED)
+
+    run_pull()
+
     assert get_source_status(partner.id).last_success_at == NOW
 
 

@@ -3,7 +3,8 @@ from io import BytesIO
 import pytest
 from PIL import Image
 
-from limni.media.storage import ImageError, store_image
+from limni.media.images import ImageError
+from limni.media.storage import store_image
 from limni.media.urls import build_image_url, build_thumbnail_url
 from tests.images import store_png
 

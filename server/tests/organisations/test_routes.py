@@ -9,7 +9,7 @@ def test_operator_is_listed_before_the_partners(client):
     assert [row["name"] for row in client.get("/organisations").json] == ["Hydro", "Anglers"]
 
 
-def test_website_is_public_and_the_feed_url_is_not(client):
+def test_organisation_has_only_its_public_fields(client):
     organisation = create_organisation(
         name="Hydro", website_url="https://example.org", feed_url="https://example.org/?key=1"
     )

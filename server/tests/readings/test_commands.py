@@ -38,10 +38,15 @@ def test_organisation_is_matched_in_any_case(cli_runner):
         (["argentat", "--station-code", "P230001001"], "already belongs to gauge 'souillac'"),
         (["argentat", "--station-code", " "], "--station-code is empty."),
         (["argentat", "--organisation", "Nobody"], "--organisation 'Nobody' does not exist."),
+        (["new"], "ID 'new' is reserved."),
+        (["argentat", "--station-code", "P135 0010 01"], "only capital letters and digits"),
+        (["argentat", "--source", "PARTNER"], "--organisation is required"),
+        (["argentat", "--source", "PARTNER", "--organisation", "Hydro"], "must be OPERATOR or"),
         (["la/dordogne"], "ID 'la/dordogne' must be"),
     ],
 )
 def test_invalid_gauge_is_refused_with_the_reason(cli_runner, arguments, expected_message):
+    create_organisation(name="Hydro")
     create_gauge(id="souillac", station_code="P230001001")
 
     result = add_gauge(cli_runner, *arguments)

@@ -21,7 +21,7 @@ def create_series(gauge, value_by_minutes_ago, measure=Measure.FLOW):
         create_reading(gauge, measure=measure, value=value, observed_at=observed_at)
 
 
-def list_latest(client, field):
+def list_latest_values(client, field):
     return [reading[field] for reading in client.get("/readings/latest").json]
 
 
@@ -42,7 +42,7 @@ def test_old_reading_that_arrives_late_is_not_the_latest(client, gauge):
     create_series(gauge, {0: 18})
     create_series(gauge, {15: 6})
 
-    assert list_latest(client, "value") == [18]
+    assert list_latest_values(client, "value") == [18]
 
 
 def test_suspended_gauge_disappears_at_once(client, gauge):
@@ -72,14 +72,14 @@ def test_latest_readings_can_be_limited_to_some_gauges(gauge, gauge_ids):
 def test_hourly_change_uses_the_reading_nearest_to_an_hour_earlier(client, gauge):
     create_series(gauge, {0: 18, 30: 17, 55: 9, 60: 6, 65: 5, 120: 1})
 
-    assert list_latest(client, "hourlyChange") == [12]
+    assert list_latest_values(client, "hourlyChange") == [12]
 
 
 @pytest.mark.parametrize(("minutes_ago", "expected_change"), [(30, -12), (90, -4), (120, -3)])
 def test_hourly_change_is_scaled_to_one_hour(client, gauge, minutes_ago, expected_change):
     create_series(gauge, {0: 4, minutes_ago: 10})
 
-    assert list_latest(client, "hourlyChange") == [expected_change]
+    assert list_latest_values(client, "hourlyChange") == [expected_change]
 
 
 @pytest.mark.parametrize("minutes_ago", [29, 121])
@@ -88,19 +88,19 @@ def test_hourly_change_is_null_with_no_reading_30_to_120_minutes_earlier(
 ):
     create_series(gauge, {0: 18, minutes_ago: 6})
 
-    assert list_latest(client, "hourlyChange") == [None]
+    assert list_latest_values(client, "hourlyChange") == [None]
 
 
 def test_hourly_change_accepts_an_earlier_value_of_zero(client, gauge):
     create_series(gauge, {0: 2, 60: 0})
 
-    assert list_latest(client, "hourlyChange") == [2]
+    assert list_latest_values(client, "hourlyChange") == [2]
 
 
 def test_rise_of_ten_centimetres_has_no_floating_point_error(client, gauge):
     create_series(gauge, {0: 0.30, 60: 0.20}, Measure.LEVEL)
 
-    assert list_latest(client, "hourlyChange") == [0.10]
+    assert list_latest_values(client, "hourlyChange") == [0.10]
 
 
 def test_hourly_change_ignores_other_gauges_and_measures(client, gauge):
@@ -108,10 +108,10 @@ def test_hourly_change_ignores_other_gauges_and_measures(client, gauge):
     create_series(gauge, {60: 1}, Measure.LEVEL)
     create_series(create_gauge(), {60: 6}, Measure.FLOW)
 
-    assert list_latest(client, "hourlyChange") == [None, None, None]
+    assert list_latest_values(client, "hourlyChange") == [None, None, None]
 
 
 def test_hourly_change_that_overflows_is_null(client, gauge):
     create_series(gauge, {0: 1.7e308, 30: 0})
 
-    assert list_latest(client, "hourlyChange") == [None]
+    assert list_latest_values(client, "hourlyChange") == [None]

@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import select
 
-from limni.database import get_current_time
+from limni.clock import get_current_time
 from limni.extensions import db
 from limni.readings.models import Reading
 from limni.readings.tasks import delete_expired_readings

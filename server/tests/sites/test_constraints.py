@@ -48,6 +48,32 @@ def test_gauge_in_use_cannot_be_deleted():
         db.session.execute(delete(Gauge))
 
 
+@pytest.mark.parametrize("activity", [ActivityCode.LAUNCH_RAMP, ActivityCode.FISHING])
+def test_threshold_needs_an_activity_of_its_site(activity):
+    site = create_site(kind=SiteKind.RIVER, activities=[ActivityCode.CANOE_KAYAK])
+
+    with pytest.raises(IntegrityError, match="threshold whose activity is not in"):
+        create_threshold(site, activity=activity)
+
+
+def test_site_cannot_drop_the_activity_of_a_threshold():
+    site = create_threshold(create_site()).site
+    site.activities = [ActivityCode.FISHING]
+
+    with pytest.raises(IntegrityError, match="threshold whose activity is not in"):
+        db.session.commit()
+
+
+def test_activity_can_be_dropped_with_its_threshold():
+    site = create_threshold(create_site()).site
+    site.activities = [ActivityCode.FISHING]
+    site.thresholds = []
+
+    db.session.commit()
+
+    assert site.activities == [ActivityCode.FISHING]
+
+
 def test_site_has_one_threshold_per_activity():
     site = create_site()
     create_threshold(site)

@@ -38,13 +38,16 @@ def test_gauge_of_both_measures_is_listed_once(client):
     assert client.get("/sites").json[0]["gaugeIds"] == [gauge.id]
 
 
-def test_photos_keep_their_order_and_the_first_is_the_thumbnail(client):
+def test_photos_keep_their_order(client):
     create_site(photos=[Photo(image_key="b"), Photo(image_key="a")])
 
-    [site] = client.get("/sites").json
+    assert client.get("/sites").json[0]["photos"] == [build_image_url("b"), build_image_url("a")]
 
-    assert site["photos"] == [build_image_url("b"), build_image_url("a")]
-    assert site["thumbnailUrl"] == build_thumbnail_url("b")
+
+def test_first_photo_is_the_thumbnail(client):
+    create_site(photos=[Photo(image_key="b"), Photo(image_key="a")])
+
+    assert client.get("/sites").json[0]["thumbnailUrl"] == build_thumbnail_url("b")
 
 
 def test_access_plan_url_starts_with_the_public_url(client, settings):

@@ -8,7 +8,7 @@ from flask import json
 from sqlalchemy import select
 from werkzeug import Response
 
-from limni.database import get_current_time
+from limni.clock import get_current_time
 from limni.extensions import db
 from limni.weather.models import WeatherRefresh, WeatherSnapshot
 from limni.weather.snapshots import MAX_REFRESH_DURATION, MAX_SNAPSHOT_AGE, RETRY_INTERVAL

@@ -14,7 +14,7 @@ from limni.admin.fields import (
 )
 from limni.admin.sites.queries import list_site_choices
 from limni.alerts.models import Alert, AlertType
-from limni.database import get_current_time
+from limni.clock import get_current_time
 from limni.extensions import db
 from limni.sites.models import Site
 

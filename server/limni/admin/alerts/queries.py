@@ -4,7 +4,7 @@ from sqlalchemy import ColumnElement, Select, select
 from sqlalchemy.orm import joinedload, selectinload
 
 from limni.alerts.models import Alert
-from limni.database import get_current_time
+from limni.clock import get_current_time
 from limni.sites.models import Site
 
 

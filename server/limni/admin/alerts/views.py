@@ -25,7 +25,7 @@ from limni.admin.formatting import format_count, format_time
 from limni.admin.listing import ListFilter, load_list_page
 from limni.admin.permissions import get_current_editor
 from limni.alerts.models import Alert, alert_sites
-from limni.database import get_current_time
+from limni.clock import get_current_time
 from limni.extensions import db
 from limni.sites.models import Site
 

@@ -1,9 +1,8 @@
 from flask_wtf import FlaskForm
-from werkzeug.security import check_password_hash
 from wtforms import EmailField, PasswordField, ValidationError
 from wtforms.validators import DataRequired, EqualTo, InputRequired, Length
 
-from limni.admin.auth.passwords import MIN_PASSWORD_LENGTH
+from limni.admin.auth.passwords import MIN_PASSWORD_LENGTH, is_password_correct
 from limni.admin.fields import normalise_email
 from limni.admin.permissions import get_current_editor
 
@@ -31,5 +30,5 @@ class ChangePasswordForm(NewPasswordForm):
     current_password = PasswordField("Current password", [InputRequired()])
 
     def validate_current_password(self, field: PasswordField) -> None:
-        if not check_password_hash(get_current_editor().password_hash, field.data or ""):
+        if not is_password_correct(get_current_editor(), field.data or ""):
             raise ValidationError("This is not your current password.")

@@ -17,6 +17,8 @@ from limni.organisations.models import Editor
 FAILURE_LIMIT_PER_ADDRESS = "10 per 15 minutes"
 # More than one IP address can spend, so that a single client cannot lock an editor out.
 FAILURE_LIMIT_PER_ACCOUNT = "60 per hour"
+# A failure counts only after its response, so this limit bounds a burst of concurrent attempts.
+ATTEMPT_LIMIT_PER_ADDRESS = "60 per minute"
 BACK_OFFICE_PATH_PATTERN = re.compile(r"/admin/[\w/?&=%+.-]*", re.ASCII)
 
 blueprint = Blueprint("auth", __name__)
@@ -39,6 +41,7 @@ def get_next_path() -> str:
 
 
 @blueprint.route("/sign-in", methods=["GET", "POST"])
+@limiter.limit(ATTEMPT_LIMIT_PER_ADDRESS, methods=["POST"])
 @limiter.limit(FAILURE_LIMIT_PER_ADDRESS, methods=["POST"], deduct_when=is_form_refused)
 @limiter.limit(
     FAILURE_LIMIT_PER_ACCOUNT,

@@ -3,12 +3,13 @@
 import click
 from email_validator import EmailNotValidError, validate_email
 from flask.cli import AppGroup
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from limni.admin.auth.passwords import MIN_PASSWORD_LENGTH, set_password
 from limni.admin.fields import normalise_email
 from limni.extensions import db
 from limni.organisations.models import Editor, Organisation, OrganisationKind
+from limni.organisations.queries import find_organisation
 
 editors_cli = AppGroup("editors", help="Manage back office editors.")
 
@@ -39,8 +40,7 @@ def resolve_organisation(name: str) -> Organisation:
     """Return the organisation called `name`, or a new operator if there is no operator yet."""
     if not name:
         raise click.ClickException("--organisation is empty.")
-    query = select(Organisation).where(func.lower(Organisation.name) == func.lower(name))
-    if organisation := db.session.scalar(query):
+    if organisation := find_organisation(name):
         return organisation
     # A mistyped partner name must not create a second organisation with full rights.
     operator = db.session.scalar(select(Organisation).filter_by(kind=OrganisationKind.OPERATOR))

@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 from flask_wtf import FlaskForm
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import ColumnElement, and_
 from wtforms import BooleanField, RadioField, SelectField, StringField, ValidationError
 from wtforms.validators import DataRequired, InputRequired, Length, NoneOf, Optional, Regexp
 
@@ -22,11 +22,17 @@ from limni.extensions import db
 from limni.organisations.models import Organisation
 from limni.readings.models import (
     GAUGE_ID_PATTERN,
+    RESERVED_GAUGE_IDS,
     Gauge,
     GaugeMeasures,
     GaugeSource,
     Measure,
     Reading,
+)
+from limni.readings.station_codes import (
+    FLOOD_SERVICE_CODE_RULE,
+    is_station_code_valid,
+    list_station_gauge_ids,
 )
 
 
@@ -71,11 +77,12 @@ class BaseGaugeForm(VersionedForm):
             )
 
     def validate_station_code(self, field: StringField) -> None:
-        query = select(Gauge.id).filter_by(source=self.source.data, station_code=field.data)
-        if self.source.data is not GaugeSource.FLOOD_SERVICE:
-            query = query.filter_by(organisation_id=self.organisation_id.data)
-        if duplicate_id := db.session.scalar(query.where(Gauge.id != self.gauge.id)):
-            raise ValidationError(f"The gauge {duplicate_id} already has this station code.")
+        source, station_code = self.source.data, self.data["station_code"]
+        if not is_station_code_valid(source, station_code):
+            raise ValidationError(FLOOD_SERVICE_CODE_RULE)
+        for gauge_id in list_station_gauge_ids(source, station_code, self.organisation_id.data):
+            if gauge_id != self.gauge.id:
+                raise ValidationError(f"The gauge {gauge_id} already has this station code.")
 
 
 class NewGaugeForm(BaseGaugeForm):
@@ -84,8 +91,7 @@ class NewGaugeForm(BaseGaugeForm):
         [
             DataRequired(),
             Regexp(GAUGE_ID_PATTERN, message="Use up to 64 plain letters, digits and hyphens."),
-            # /admin/gauges/new is the address of this form.
-            NoneOf(["new"], "This identifier is reserved."),
+            NoneOf(RESERVED_GAUGE_IDS, "This identifier is reserved."),
             Unique(Gauge.id, "Another gauge has this identifier."),
         ],
         filters=[strip_text],

@@ -7,7 +7,7 @@ from wtforms import SelectChoice
 
 from limni.admin.listing import build_search_key
 from limni.admin.permissions import build_changeable_condition, build_owned_condition
-from limni.database import get_current_time
+from limni.clock import get_current_time
 from limni.extensions import db
 from limni.readings.models import Gauge, GaugeMeasures, Measure, Reading
 from limni.readings.queries import LatestReading, find_latest_readings

@@ -15,7 +15,7 @@ from limni.admin.gauges.queries import (
 from limni.admin.home.sources import list_sources
 from limni.admin.listing import count_rows
 from limni.admin.sites.queries import build_missing_threshold_condition, select_sites
-from limni.database import get_current_time
+from limni.clock import get_current_time
 from limni.extensions import db
 from limni.readings.models import Gauge
 from limni.sites.models import Site

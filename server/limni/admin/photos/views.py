@@ -20,7 +20,8 @@ from limni.admin.fields import add_field_error
 from limni.admin.formatting import format_count
 from limni.admin.photos.forms import AccessPlanForm, PhotosForm
 from limni.extensions import db
-from limni.media.storage import ImageError, store_image
+from limni.media.images import ImageError
+from limni.media.storage import store_image
 from limni.sites.models import Photo, Site
 
 blueprint = Blueprint("photos", __name__, url_prefix="/sites/<uuid:site_id>")

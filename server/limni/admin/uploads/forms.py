@@ -1,5 +1,3 @@
-from collections.abc import Sequence
-from typing import TypedDict
 from zoneinfo import ZoneInfo
 
 from flask_wtf import FlaskForm
@@ -10,6 +8,7 @@ from wtforms import SelectChoice, SelectField
 from limni.admin.gauges.queries import list_gauge_choices
 from limni.admin.labels import get_label
 from limni.admin.permissions import build_changeable_condition
+from limni.admin.uploads.pending import ImportArguments
 from limni.extensions import db
 from limni.ingestion.units import SourceUnit
 from limni.readings.models import Gauge, Measure
@@ -22,12 +21,6 @@ TIMEZONE_CHOICES = [
     SelectChoice("Etc/GMT-1", "UTC+1 all year"),
     SelectChoice("Etc/GMT-2", "UTC+2 all year"),
 ]
-
-
-class ImportArguments(TypedDict):
-    gauges: Sequence[Gauge]
-    units: list[SourceUnit]
-    timezone: ZoneInfo | None
 
 
 def build_unit_field(measure: Measure) -> SelectField:

@@ -71,7 +71,10 @@ def handle_webcam_form(webcam: Webcam) -> ResponseReturnValue:
         return render_form("admin/webcams/form.html", form, webcam=webcam)
     form.apply_changes()
     db.session.add(webcam)
+    db.session.flush()
+    # Read before the commit, so that the capture waits for the camera outside any transaction.
+    webcam_id, source_url = webcam.id, webcam.source_url
     db.session.commit()
     # The next page shows the image, or the reason that the address does not give one.
-    capture_webcam(webcam.id, webcam.source_url)
-    return commit_and_redirect("Saved the webcam.", url_for(".edit_webcam", webcam_id=webcam.id))
+    capture_webcam(webcam_id, source_url)
+    return commit_and_redirect("Saved the webcam.", url_for(".edit_webcam", webcam_id=webcam_id))

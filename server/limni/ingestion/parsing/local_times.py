@@ -3,15 +3,13 @@
 from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta, tzinfo
 from itertools import groupby, pairwise
-from zoneinfo import ZoneInfo
 
+from limni.clock import LOCAL_TIMEZONE
 from limni.ingestion.errors import MissingTimezoneError
 from limni.ingestion.parsing.columns import Role
 from limni.ingestion.parsing.header import Header
 from limni.ingestion.parsing.sheet import format_cell, normalise_text, quote_text
 from limni.ingestion.parsing.vocabulary import AMBIGUOUS_ZONE_PATTERN, find_timezone
-
-DEFAULT_TIMEZONE = ZoneInfo("Europe/Paris")
 
 
 def select_timezone(header: Header, requested_zone: tzinfo | None) -> tzinfo:
@@ -29,9 +27,9 @@ def select_timezone(header: Header, requested_zone: tzinfo | None) -> tzinfo:
     if hints:
         raise MissingTimezoneError(
             f"The file says {quote_text(hints[0])}, so its times may not be in "
-            f"{DEFAULT_TIMEZONE}. Choose the time zone."
+            f"{LOCAL_TIMEZONE}. Choose the time zone."
         )
-    return DEFAULT_TIMEZONE
+    return LOCAL_TIMEZONE
 
 
 def convert_to_utc(timestamps: Sequence[datetime], zone: tzinfo) -> list[datetime | None]:
@@ -64,7 +62,7 @@ def describe_unconvertible_time(local_time: datetime, zone: tzinfo) -> str:
 
 
 def _names_other_zone(text: str) -> bool:
-    return find_timezone(normalise_text(text)) not in (None, DEFAULT_TIMEZONE)
+    return find_timezone(normalise_text(text)) not in (None, LOCAL_TIMEZONE)
 
 
 def _list_utc_candidates(timestamp: datetime, zone: tzinfo) -> tuple[datetime, ...]:

@@ -1,13 +1,12 @@
 """Turns the bytes of a readings file into normalised readings. It does not use the database."""
 
-import time
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import UTC, datetime, tzinfo
 from itertools import islice
 from typing import NamedTuple
 
-from limni.database import get_current_time
+from limni.clock import get_current_time
 from limni.ingestion.errors import (
     TOO_MANY_ROWS_MESSAGE,
     InvalidRowError,
@@ -31,8 +30,6 @@ from limni.ingestion.parsing.sheet import Cell, Sheet, quote_text
 from limni.ingestion.parsing.xlsx_reader import ZIP_SIGNATURE, read_xlsx_sheets
 from limni.ingestion.units import SourceUnit
 from limni.readings.models import Gauge, Measure
-
-YIELD_INTERVAL_LINE_COUNT = 1000
 
 SeriesKey = tuple[str, Measure]
 
@@ -126,9 +123,6 @@ def _parse_rows(
     series: dict[SeriesKey, list[Sample]] = defaultdict(list)
     missing_unit_error = None
     for line_number, cells in iter_data_rows(sheet, header):
-        if line_number % YIELD_INTERVAL_LINE_COUNT == 0:
-            # Lets a gevent web worker serve its other requests during a large upload.
-            time.sleep(0)
         try:
             gauge_id, timestamp = row_parser.parse_key(cells, line_number)
         except InvalidRowError as error:

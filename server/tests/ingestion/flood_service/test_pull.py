@@ -1,12 +1,12 @@
-from datetime import datetime, timedelta
+from datetime import timedelta
 
 import pytest
 
-from limni.extensions import db
 from limni.ingestion import hubeau
 from limni.ingestion.flood_service import pull_flood_service
 from limni.readings.models import GaugeMeasures
 from tests.factories import create_gauge, create_reading
+from tests.ingestion.flood_service.support import build_next_url, list_parameter_values, queue_page
 from tests.ingestion.support import (
     NOW,
     build_observation,
@@ -14,38 +14,6 @@ from tests.ingestion.support import (
     get_source_status,
     list_stored_values,
 )
-
-MONTH_AGO = "2026-11-15T14:00:00Z"
-
-
-@pytest.fixture(autouse=True)
-def gauge(app):
-    return create_gauge(station_code="P1")
-
-
-@pytest.fixture
-def run_pull(cli_runner, upstream):
-    return lambda: cli_runner.invoke(
-        args=["readings", "pull", "--source", "FLOOD_SERVICE"], catch_exceptions=False
-    )
-
-
-def queue_page(upstream, *observations, next_url=None):
-    upstream.expect_oneshot_request("/observations_tr").respond_with_json(
-        build_page(*observations, next_url=next_url), status=206 if next_url else 200
-    )
-
-
-def serve_empty_pages(upstream):
-    upstream.expect_request("/observations_tr").respond_with_json(build_page())
-
-
-def build_next_url(upstream):
-    return upstream.url_for("/observations_tr?cursor=2")
-
-
-def list_parameter_values(upstream, name):
-    return [request.args.get(name) for request, _ in upstream.log]
 
 
 @pytest.mark.parametrize(
@@ -154,81 +122,6 @@ def test_higher_status_wins_across_page_boundary(upstream, run_pull):
     run_pull()
 
     assert list_stored_values() == [0.9]
-
-
-def test_backfills_new_gauge_after_updating_known_gauges(upstream, run_pull):
-    serve_empty_pages(upstream)
-    run_pull()
-    create_gauge(station_code="P0")
-    upstream.clear_log()
-
-    run_pull()
-
-    assert list_parameter_values(upstream, "code_entite") == ["P1", "P0"]
-    assert list_parameter_values(upstream, "date_debut_obs") == ["2026-12-15T09:00:00Z", MONTH_AGO]
-
-
-def test_backfills_gauge_whose_station_code_changed(upstream, run_pull, gauge):
-    serve_empty_pages(upstream)
-    run_pull()
-    gauge.station_code = "P2"
-    db.session.commit()
-
-    run_pull()
-
-    assert list_parameter_values(upstream, "date_debut_obs") == [MONTH_AGO, MONTH_AGO]
-
-
-def test_resumes_before_last_complete_pull_after_outage_of_one_day(upstream, run_pull, clock):
-    serve_empty_pages(upstream)
-    run_pull()
-    clock.shift(timedelta(hours=12))
-    queue_page(upstream, build_observation(), next_url=build_next_url(upstream))
-    upstream.expect_oneshot_request("/observations_tr").respond_with_data(status=503)
-    run_pull()
-    clock.shift(timedelta(hours=12))
-
-    run_pull()
-
-    assert list_parameter_values(upstream, "date_debut_obs")[-1] == "2026-12-15T09:00:00Z"
-
-
-def test_start_stays_within_one_month_after_longer_outage(upstream, run_pull, clock):
-    serve_empty_pages(upstream)
-    clock.move_to(NOW - timedelta(days=90))
-    run_pull()
-    clock.move_to(NOW)
-
-    run_pull()
-
-    assert list_parameter_values(upstream, "date_debut_obs")[-1] == MONTH_AGO
-
-
-@pytest.mark.parametrize(
-    ("now", "expected"),
-    [
-        ("2026-03-15T12:00Z", "2026-02-15T14:00Z"),
-        ("2026-03-31T12:00Z", "2026-03-03T14:00Z"),
-        ("2026-01-15T12:00Z", "2025-12-16T12:00Z"),
-    ],
-)
-def test_earliest_start_is_within_one_calendar_month(now, expected):
-    start = hubeau.compute_earliest_start(datetime.fromisoformat(now))
-
-    assert start == datetime.fromisoformat(expected)
-
-
-def test_splits_stations_to_respect_url_length_limit(upstream, run_pull):
-    for _ in range(170):
-        create_gauge()
-    serve_empty_pages(upstream)
-    run_pull()
-    upstream.clear_log()
-
-    run_pull()
-
-    assert len(",".join(list_parameter_values(upstream, "code_entite")).split(",")) == 171
-    assert max(len(request.full_path) for request, _ in upstream.log) < 1800
 
 
 def test_starts_no_batch_after_deadline(upstream, settings):

@@ -1,4 +1,4 @@
-"""Create the triggers that record a revision and send a notification for each change."""
+"""Create the triggers that track changes, and those that check a rule across two tables."""
 
 from alembic import op
 
@@ -29,7 +29,7 @@ SCOPE_BY_OPERATION = {
 # A site's response holds only its webcam's id, so a new capture is not a change.
 WEBCAM_UPDATE_SCOPE = "FOR EACH ROW WHEN (OLD.id <> NEW.id OR OLD.site_id <> NEW.site_id)"
 
-CREATE_FUNCTION = """
+CREATE_RECORD_CHANGE = """
 CREATE FUNCTION record_change() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
     changed_resource text;
@@ -52,8 +52,42 @@ $$
 """
 
 
+# With ck_sites_activities_fit_kind, this makes a threshold's activity fit its site's kind.
+CREATE_CHECK_THRESHOLD_ACTIVITIES = """
+CREATE FUNCTION check_threshold_activities() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+    changed_site_id uuid;
+BEGIN
+    IF TG_TABLE_NAME = 'sites' THEN
+        changed_site_id := NEW.id;
+    ELSE
+        changed_site_id := NEW.site_id;
+    END IF;
+    IF EXISTS (
+        SELECT FROM thresholds JOIN sites ON sites.id = thresholds.site_id
+        WHERE sites.id = changed_site_id AND thresholds.activity <> ALL (sites.activities)
+    ) THEN
+        RAISE check_violation USING MESSAGE = format(
+            'site %s has a threshold whose activity is not in sites.activities', changed_site_id
+        );
+    END IF;
+    RETURN NULL;
+END
+$$
+"""
+
+
 def upgrade() -> None:
-    op.execute(CREATE_FUNCTION)
+    op.execute(CREATE_CHECK_THRESHOLD_ACTIVITIES)
+    for table in ("sites", "thresholds"):
+        # Deferred, so that one transaction can remove an activity and its threshold in any order.
+        op.execute(
+            "CREATE CONSTRAINT TRIGGER check_threshold_activities "
+            f"AFTER INSERT OR UPDATE ON {table} INITIALLY DEFERRED "
+            "FOR EACH ROW EXECUTE FUNCTION check_threshold_activities()"
+        )
+
+    op.execute(CREATE_RECORD_CHANGE)
     for table, resources in RESOURCES_BY_TABLE.items():
         for operation, default_scope in SCOPE_BY_OPERATION.items():
             is_webcam_update = (table, operation) == ("webcams", "update")
@@ -65,4 +99,4 @@ def upgrade() -> None:
 
 
 def downgrade() -> None:
-    op.execute("DROP FUNCTION record_change CASCADE")
+    op.execute("DROP FUNCTION record_change, check_threshold_activities CASCADE")

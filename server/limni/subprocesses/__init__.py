@@ -1,0 +1,1 @@
+"""Keeps CPU-bound work out of the web workers."""
