@@ -3,11 +3,13 @@ import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test as base, type Page } from '@playwright/test';
 
+import { TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { i18n } from '@/locales/i18n';
 import { PROJECT_DIRECTORY } from '@dev/scripts/localStack';
 
 import { reportFontScale, scaleTexts } from './fontScale';
-import { stack } from '../../e2e/support/stack';
+import { listSmallTargets } from './touchTargets';
+import { APP_URL, stack } from '../../e2e/support/stack';
 
 const TRANSITION_TIMEOUT_MS = 700;
 const NOTCHED_INSETS = { top: 47, bottom: 34 };
@@ -34,7 +36,7 @@ export const test = base.extend({
       return sites.find((site) => site.name.includes(name));
     }),
 
-  /** Writes screenshots/PROJECT/NAME.png and, with `runsAxe`, checks the same state. */
+  /** Writes screenshots/PROJECT/NAME.png, measures the app's touch targets and may run axe. */
   captureScreen: async ({ page, viewport, fontScale, runsAxe }, provide, { project }) => {
     const session = await page.context().newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', {
@@ -50,6 +52,9 @@ export const test = base.extend({
         fullPage,
         path: path.join(PROJECT_DIRECTORY, 'screenshots', project.name, `${name}.png`),
       });
+      if (page.url().startsWith(APP_URL)) {
+        expect.soft(await page.evaluate(listSmallTargets, TOUCH_TARGET_SIZE), name).toEqual([]);
+      }
       if (runsAxe) expect.soft(await listSeriousViolations(page), name).toEqual([]);
     });
   },
