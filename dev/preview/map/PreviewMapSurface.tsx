@@ -26,7 +26,7 @@ export function PreviewMapSurface(props: MapSurfaceProps): ReactElement {
     const points = route.map(({ lat, lon }) => ({ lat, lng: lon }));
     const layer = new LayerGroup([
       new Polyline(points, { color: palette.background, weight: ROUTE_OUTLINE_WIDTH }),
-      new Polyline(points, { color: palette.accent, weight: ROUTE_WIDTH }),
+      new Polyline(points, { color: palette.textPrimary, weight: ROUTE_WIDTH }),
     ]).addTo(map);
     return () => void layer.remove();
   }, [map, route, palette]);

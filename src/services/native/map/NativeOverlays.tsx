@@ -44,7 +44,7 @@ export function NativeOverlays({
           />
           <Polyline
             coordinates={coordinates}
-            strokeColor={palette.accent}
+            strokeColor={palette.textPrimary}
             strokeWidth={ROUTE_WIDTH}
             zIndex={2}
           />
