@@ -21,7 +21,7 @@ export function WarningBadge({ warning }: { warning: Warning }): ReactElement {
   );
 }
 
-function getWarningIcon(warning: Warning): IconName {
+export function getWarningIcon(warning: Warning): IconName {
   if (warning.kind === 'RISING_FAST') return 'chevron-double-up';
   return ALERT_ICONS[warning.kind === 'POLLUTION' ? 'POLLUTION' : warning.alert.type];
 }
