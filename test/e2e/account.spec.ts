@@ -65,7 +65,7 @@ test('deleting the account ends its sessions and keeps the local favourites', as
   await signInByEmail(page, email);
 
   await page.getByRole('button', { name: 'Delete account' }).click();
-  await page.getByRole('button', { name: 'Delete for good' }).click();
+  await page.getByRole('button', { name: 'Delete permanently' }).click();
 
   await expect(page.getByText('Account deleted')).toBeVisible();
   expect((await server.fetchFavourites()).status()).toBe(401);

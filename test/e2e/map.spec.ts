@@ -125,7 +125,7 @@ test.describe('offline', () => {
   });
 
   test('search opens a site from an abbreviated, unaccented name', async ({ page }) => {
-    await pressButton(page, 'Search a site or a place');
+    await pressButton(page, 'Search sites and places');
     await page.getByRole('searchbox').fill('st etienne cantales');
 
     await page.getByText('La Cère à Saint-Étienne-Cantalès').click();
@@ -134,7 +134,7 @@ test.describe('offline', () => {
   });
 
   test('search moves the map to a town of the gazetteer', async ({ page }) => {
-    await pressButton(page, 'Search a site or a place');
+    await pressButton(page, 'Search sites and places');
     await page.getByRole('searchbox').fill('neuvic');
 
     await pressButton(page, 'Neuvic, Dordogne');

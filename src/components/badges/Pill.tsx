@@ -16,7 +16,7 @@ interface PillProps {
 export function Pill({ label, icon, tone }: PillProps): ReactElement {
   return (
     <View style={[styles.pill, { backgroundColor: tone.background }]}>
-      <Icon name={icon} size={14} color={tone.text} />
+      <Icon inline name={icon} size={14} color={tone.text} />
       <AppText variant="captionStrong" color={tone.text} style={styles.label}>
         {label}
       </AppText>

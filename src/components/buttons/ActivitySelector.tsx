@@ -17,8 +17,11 @@ const SELECTED_CHIP_INSET = 72;
 
 export function ActivitySelector({ floating = false }: { floating?: boolean }): ReactElement {
   const { t } = useTranslation();
-  const activities = useLaunchItems('activities');
+  const cachedActivities = useLaunchItems('activities');
   const selectedActivity = useSelectedActivity();
+  // Ratings can load before the activities do, and must never show without their activity.
+  const activities =
+    cachedActivities.length > 0 ? cachedActivities : [{ code: selectedActivity, enabled: true }];
   const isMotionReduced = useReducedMotion();
   const scrollerRef = useRef<ScrollView>(null);
   const [chipOffsets, setChipOffsets] = useState<Partial<Record<ActivityCode, number>>>({});

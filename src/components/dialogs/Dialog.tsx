@@ -27,7 +27,9 @@ export function Dialog({ title, message, onClose, children }: DialogProps): Reac
         style={{ backgroundColor: palette.scrim }}
         contentContainerStyle={[styles.backdrop, { paddingVertical }]}
       >
-        <Card style={[styles.dialog, { backgroundColor: palette.floating }]}>
+        <Card
+          style={[styles.dialog, { backgroundColor: palette.floating, boxShadow: palette.shadow }]}
+        >
           <AppText variant="heading" role="heading" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
             {title}
           </AppText>

@@ -38,7 +38,7 @@ export function MapView({
       <Surface palette={palette} interactive={interactive} {...surfaceProps} />
       <View style={[styles.creditsRow, styles.untouchable]}>
         <AppText
-          variant="footnote"
+          variant="caption"
           allowFontScaling={false}
           style={[styles.credits, { backgroundColor: palette.floating }]}
         >
@@ -60,12 +60,12 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
   },
   credits: {
-    fontSize: 9,
+    fontSize: 8.5,
     lineHeight: 11,
     opacity: 0.88,
     textAlign: 'right',
     paddingVertical: 1,
-    paddingHorizontal: SPACING.sm,
-    borderTopLeftRadius: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+    borderTopLeftRadius: SPACING.xs,
   },
 });

@@ -8,8 +8,10 @@ import { Touchable } from '@/components/buttons/Touchable';
 import { ReadingValue } from '@/components/readings/ReadingValue';
 import { AppText } from '@/components/text/AppText';
 import { IconText } from '@/components/text/IconText';
+import { ACTIVITY_ICONS } from '@/constants/icons';
 import { offersActivity } from '@/domain/activities';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useNow } from '@/hooks/useNow';
 import { useSiteAssessment } from '@/hooks/useSiteAssessment';
 
@@ -23,8 +25,9 @@ interface SiteRowProps extends Pick<
   site: Site;
   activity: ActivityCode;
   onPress: () => void;
-  /** Appended to the last line, such as a distance. */
-  note?: string;
+  /** Names `activity` above the rating, for a list that has no activity selector. */
+  showsActivity?: boolean;
+  distanceMeters?: number;
   /** Drawn beside the value, such as a sparkline. */
   chart?: ReactNode;
 }
@@ -32,50 +35,61 @@ interface SiteRowProps extends Pick<
 export function SiteRow({
   site,
   activity,
-  note,
+  showsActivity = false,
+  distanceMeters,
   chart,
   ...pressableProps
 }: SiteRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatAge, formatAssessment, formatRatingDetail, formatReading } = useFormatters();
+  const { formatAge, formatAssessment, formatDistance, formatRatingDetail, formatReading } =
+    useFormatters();
   const now = useNow();
+  const hasLargeText = useHasLargeText();
   const assessment = useSiteAssessment(site, activity);
   const { reading, result } = assessment;
   const isOffered = offersActivity(site, activity);
-  const notOfferedText = t('conditions.activityNotOffered', {
-    activity: t(`conditions.activity.${activity}`),
-  });
+  const activityName = t(`conditions.activity.${activity}`);
+  const notOfferedText = t('conditions.activityNotOffered', { activity: activityName });
+  const distanceText = distanceMeters === undefined ? null : formatDistance(distanceMeters);
 
   const captionParts = [
     isOffered && formatRatingDetail(result),
     reading && formatAge(Date.parse(reading.observedAt), now),
-    note,
   ];
   const labelParts = [
     isOffered ? formatAssessment(assessment, now) : `${site.name}, ${notOfferedText}`,
     reading && formatReading(reading, now),
-    note,
+    showsActivity && activityName,
+    distanceText,
   ];
 
   return (
     <Touchable label={labelParts.filter(Boolean).join(', ')} style={styles.row} {...pressableProps}>
-      <SiteImage site={site} size="thumbnail" style={styles.thumbnail} />
+      {!hasLargeText && <SiteImage site={site} size="thumbnail" style={styles.thumbnail} />}
       <View style={styles.details}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
-          {site.name}
-        </AppText>
+        <AppText variant="bodyStrong">{site.name}</AppText>
+        {isOffered && showsActivity && (
+          <IconText icon={ACTIVITY_ICONS[activity]}>{activityName}</IconText>
+        )}
         {isOffered ? (
           <AssessmentBadges assessment={assessment} />
         ) : (
           <IconText icon="minus-circle-outline">{notOfferedText}</IconText>
         )}
         <View>
-          {reading && (
-            <View style={styles.figures}>
+          <View style={styles.figures}>
+            {reading ? (
               <ReadingValue reading={reading} />
-              {chart}
-            </View>
-          )}
+            ) : (
+              <AppText variant="label" secondary>
+                {t('conditions.noReading')}
+              </AppText>
+            )}
+            {chart}
+            {distanceText !== null && (
+              <IconText icon="navigation-variant-outline">{distanceText}</IconText>
+            )}
+          </View>
           <AppText variant="caption" secondary>
             {captionParts.filter(Boolean).join(' · ')}
           </AppText>

@@ -19,7 +19,7 @@ export function ReadingValue({ reading }: { reading: LatestReading }): ReactElem
     <View style={styles.row}>
       <Quantity value={reading.value} measure={reading.measure} />
       {trend && (
-        <Icon name={TREND_ICONS[trend.direction]} size={18} color={palette.textSecondary} />
+        <Icon inline name={TREND_ICONS[trend.direction]} size={18} color={palette.textSecondary} />
       )}
     </View>
   );

@@ -1,15 +1,14 @@
 import { useDeferredValue, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { SectionList, StyleSheet } from 'react-native';
+import { SectionList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Site } from '@/api/types';
-import { AppText } from '@/components/text/AppText';
-import { SPACING } from '@/constants/layout';
 import type { Town } from '@/domain/gazetteer';
+import { useLoadStatus } from '@/hooks/useLaunchData';
 import { useSearch } from '@/hooks/useSearch';
 
 import { SearchEmptyState } from './SearchEmptyState';
+import { SearchFailures } from './SearchFailures';
 import { SearchSectionHeader } from './SearchSectionHeader';
 import { SiteResultRow } from './SiteResultRow';
 import { TownRow } from './TownRow';
@@ -31,11 +30,12 @@ export function SearchResultList({
   onSelectSite,
   onSelectTown,
 }: SearchResultListProps): ReactElement {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   // The field shows each keystroke before the rows are rendered.
   const deferredQuery = useDeferredValue(query.trim());
   const { sites, towns, townStatus } = useSearch(deferredQuery);
+  const siteStatus = useLoadStatus('sites');
+  const isLoading = siteStatus === 'loading' || townStatus === 'loading';
   const sections: ResultSection[] = [
     { key: 'sites', data: sites },
     { key: 'towns', data: towns },
@@ -48,7 +48,7 @@ export function SearchResultList({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       stickySectionHeadersEnabled={false}
-      contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.lg }}
+      contentContainerStyle={{ paddingBottom: insets.bottom }}
       renderSectionHeader={({ section }) => <SearchSectionHeader section={section.key} />}
       renderItem={({ item }) =>
         'id' in item ? (
@@ -57,18 +57,8 @@ export function SearchResultList({
           <TownRow town={item} onPress={() => onSelectTown(item)} />
         )
       }
-      ListEmptyComponent={
-        <SearchEmptyState query={deferredQuery} isLoading={townStatus === 'loading'} />
-      }
-      ListFooterComponent={
-        townStatus === 'failed' ? (
-          <AppText variant="caption" secondary style={styles.failure}>
-            {t('search.townsFailed')}
-          </AppText>
-        ) : null
-      }
+      ListEmptyComponent={<SearchEmptyState query={deferredQuery} isLoading={isLoading} />}
+      ListFooterComponent={<SearchFailures siteStatus={siteStatus} townStatus={townStatus} />}
     />
   );
 }
-
-const styles = StyleSheet.create({ failure: { padding: SPACING.lg, textAlign: 'center' } });

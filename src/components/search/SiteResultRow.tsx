@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Site } from '@/api/types';
 import { SiteRow } from '@/components/previews/SiteRow';
@@ -14,16 +13,8 @@ interface SiteResultRowProps {
 
 /** Search covers every site, so each row names the activity that its rating is for. */
 export function SiteResultRow({ site, onPress }: SiteResultRowProps): ReactElement {
-  const { t } = useTranslation();
   const selectedActivity = useSelectedActivity();
   const [firstActivity = selectedActivity] = listSiteActivities(site, useLaunchItems('activities'));
   const activity = offersActivity(site, selectedActivity) ? selectedActivity : firstActivity;
-  return (
-    <SiteRow
-      site={site}
-      activity={activity}
-      note={t(`conditions.activity.${activity}`)}
-      onPress={onPress}
-    />
-  );
+  return <SiteRow site={site} activity={activity} showsActivity onPress={onPress} />;
 }

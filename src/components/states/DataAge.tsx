@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/text/AppText';
 import { OfflineBanner } from '@/components/toast/OfflineBanner';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOffline, useLastSyncAt } from '@/hooks/useLaunchData';
 import { useNow } from '@/hooks/useNow';
@@ -18,7 +19,7 @@ export function DataAge(): ReactElement | null {
   if (lastSyncAt === null) return null;
   if (isOffline) return <OfflineBanner />;
   return (
-    <AppText variant="caption" secondary>
+    <AppText variant="caption" secondary maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
       {t('connection.updated', { time: formatTimestamp(lastSyncAt, now) })}
     </AppText>
   );

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconBadge } from '@/components/badges/IconBadge';
+import { WaterEmblem } from '@/components/illustrations/WaterEmblem';
 import { AppText } from '@/components/text/AppText';
 import type { IconName } from '@/constants/icons';
 import { SPACING } from '@/constants/layout';
@@ -16,9 +16,9 @@ interface EmptyStateProps extends PropsWithChildren {
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.container}>
-      <IconBadge icon={icon} size={72} />
+      <WaterEmblem icon={icon} />
       <View style={styles.texts}>
-        <AppText variant="subheading" role="heading" style={styles.text}>
+        <AppText variant="headingSmall" role="heading" style={styles.text}>
           {title}
         </AppText>
         {message !== undefined && (
@@ -38,7 +38,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.lg,
-    padding: SPACING.xxl,
+    paddingHorizontal: SPACING.xxl,
+    paddingVertical: SPACING.xl,
   },
   texts: { width: '100%', maxWidth: 320, gap: SPACING.sm },
   text: { textAlign: 'center' },

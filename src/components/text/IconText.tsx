@@ -13,7 +13,7 @@ export function IconText({ icon, children }: PropsWithChildren<{ icon: IconName 
   const palette = usePalette();
   return (
     <View style={styles.row}>
-      <Icon name={icon} size={16} color={palette.textSecondary} />
+      <Icon inline name={icon} size={16} color={palette.textSecondary} />
       <AppText variant="caption" secondary style={styles.text}>
         {children}
       </AppText>

@@ -20,8 +20,8 @@ export const account = {
     action: 'Delete account',
     title: 'Delete your account?',
     message:
-      'Your e-mail address, notification settings and synced favourites will be erased from our server for good. The favourites on this phone stay.',
-    confirm: 'Delete for good',
+      'Your e-mail address, notification settings and synced favourites will be permanently erased from our server. Your favourites stay on this phone.',
+    confirm: 'Delete permanently',
     failed: 'Couldn’t delete your account. Check your connection and try again.',
     signInFirst: 'Your session had ended. Sign in again to delete your account.',
     done: 'Account deleted. Your favourites stay on this phone.',

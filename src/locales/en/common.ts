@@ -4,6 +4,7 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
+  dismissMessage: 'Dismiss the message',
   loading: 'Loading',
   retry: 'Retry',
   storageFailed: 'Couldn’t save on this phone. Free up some space.',

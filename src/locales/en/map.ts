@@ -3,6 +3,7 @@ export const map = {
   showList: 'Show nearby sites',
   showMap: 'Show the map',
   locate: 'Show my position',
+  openRatingGuide: 'What the colours mean',
   userPosition: 'Your position',
   cluster: '{{count}} sites, zoom in',
   measured: 'Measured {{time}} · {{age}}',
@@ -30,17 +31,18 @@ export const nearby = {
   filterPracticable: 'Practicable now',
   nonePracticable: {
     title: 'Nothing practicable right now',
-    message: 'No site is rated good and free of warnings for this activity.',
+    message: 'No site is rated Good and free of warnings for this activity.',
     action: 'Show all sites',
   },
 };
 
 export const search = {
-  placeholder: 'Search a site or a place',
+  placeholder: 'Search sites and places',
   clear: 'Clear the search',
   sites: 'Sites',
   towns: 'Places',
-  townsFailed: 'Places couldn’t be loaded, so only sites are searched.',
+  sitesFailed: 'Sites couldn’t be loaded, so they aren’t searched.',
+  townsFailed: 'Places couldn’t be loaded, so they aren’t searched.',
   prompt: {
     title: 'Find a river, a lake or a town',
     message: 'Search also works without signal.',

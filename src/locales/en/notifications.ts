@@ -6,7 +6,7 @@ export const notifications = {
   },
   practicable: {
     title: 'A favourite turns Good',
-    description: '{{activity}}, once a day per site',
+    description: '{{activity}}, at most once a day per site',
   },
   delayWarning: 'A notification can arrive hours late. Always open Limni before you set out.',
   blocked: 'This phone blocks Limni’s notifications.',

@@ -35,6 +35,6 @@ export const alerts = {
   },
   loadFailed: {
     title: 'Alertes indisponibles',
-    message: 'Une fermeture est peut-être en cours : aucun site n’est noté Favorable en attendant.',
+    message: 'Une fermeture est peut-être en cours : aucun site n’est noté Favorable en attendant.',
   },
 };

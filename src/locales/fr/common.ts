@@ -4,6 +4,7 @@ export const common = {
   back: 'Retour',
   cancel: 'Annuler',
   close: 'Fermer',
+  dismissMessage: 'Masquer le message',
   loading: 'Chargement',
   retry: 'Réessayer',
   storageFailed: 'Enregistrement impossible sur ce téléphone. Libérez de l’espace.',
@@ -13,10 +14,10 @@ export const common = {
 };
 
 export const connection = {
-  updated: 'Mise à jour : {{time}}',
-  offlineSince: 'Hors ligne – mise à jour : {{time}}',
+  updated: 'Mise à jour : {{time}}',
+  offlineSince: 'Hors ligne – mise à jour : {{time}}',
   retryHint: 'Tente d’actualiser les données',
-  refreshFailed: 'Actualisation des données impossible',
+  refreshFailed: 'Actualisation impossible',
   siteRefreshFailed: 'Actualisation impossible. Voici les données enregistrées.',
   firstLoadTitle: 'Pas encore de données',
   firstLoadMessage:

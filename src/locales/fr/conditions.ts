@@ -14,7 +14,7 @@ export const conditions = {
   },
   activity: {
     CANOE_KAYAK: 'Canoë-kayak',
-    FISHING: 'Pêche en rivière',
+    FISHING: 'Pêche',
     LAUNCH_RAMP: 'Mises à l’eau',
     RAFTING: 'Rafting',
     NAVIGATION: 'Navigation',
@@ -25,7 +25,7 @@ export const conditions = {
   source: { OPERATOR: 'Exploitant', PARTNER: 'Partenaire', FLOOD_SERVICE: 'Vigicrues' },
   trend: { RISING: 'En hausse', STEADY: 'Stable', FALLING: 'En baisse' },
   activitySelector: 'Activité',
-  activityNotOffered: '{{activity}} : pas sur ce site',
+  activityNotOffered: '{{activity}} : pas sur ce site',
   comingSoon: 'bientôt',
   risingFast: 'Montée rapide',
   stale: 'ancienne',

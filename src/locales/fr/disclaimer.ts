@@ -7,7 +7,7 @@ export const disclaimer = {
   },
   data: {
     title: 'Les données sont indicatives',
-    body: 'Une mesure peut être tardive ou erronée. L’éditeur décline toute responsabilité.',
+    body: 'Une mesure peut arriver en retard ou être erronée. L’éditeur décline toute responsabilité.',
   },
   care: {
     title: 'Redoublez de prudence près de l’eau',

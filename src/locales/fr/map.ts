@@ -3,6 +3,7 @@ export const map = {
   showList: 'Afficher les sites à proximité',
   showMap: 'Afficher la carte',
   locate: 'Afficher ma position',
+  openRatingGuide: 'Comprendre les couleurs',
   userPosition: 'Votre position',
   cluster: '{{count}} sites, zoomer',
   measured: 'Mesure : {{time}} · {{age}}',
@@ -40,7 +41,8 @@ export const search = {
   clear: 'Effacer la recherche',
   sites: 'Sites',
   towns: 'Lieux',
-  townsFailed: 'Les lieux n’ont pas pu être chargés : la recherche se limite aux sites.',
+  sitesFailed: 'Sites non chargés : la recherche ne les inclut pas.',
+  townsFailed: 'Lieux non chargés : la recherche ne les inclut pas.',
   prompt: {
     title: 'Trouvez une rivière, un lac ou une commune',
     message: 'La recherche fonctionne aussi sans réseau.',

@@ -6,7 +6,7 @@ export const notifications = {
   },
   practicable: {
     title: 'Un favori devient favorable',
-    description: '{{activity}}, une fois par jour et par site',
+    description: '{{activity}}, au plus une fois par jour et par site',
   },
   delayWarning:
     'Une notification peut avoir des heures de retard. Ouvrez toujours Limni avant de partir.',

@@ -94,7 +94,7 @@ it('shows the failure in the dialog when deletion fails', async () => {
   accountApi.deleteAccount.mockRejectedValue(new Error('Network Error'));
   await pressControl('Delete account');
 
-  await pressControl('Delete for good');
+  await pressControl('Delete permanently');
 
   expect(screen.getByText(/^Couldn’t delete your account/)).toBeOnTheScreen();
 });

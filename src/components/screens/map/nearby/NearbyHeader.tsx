@@ -2,39 +2,31 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ChipScroller } from '@/components/buttons/ChipScroller';
-import { ChoiceChip } from '@/components/buttons/ChoiceChip';
 import { RoundButton } from '@/components/buttons/RoundButton';
 import { DataAge } from '@/components/states/DataAge';
 import { AppText } from '@/components/text/AppText';
-import { RATING_ICONS } from '@/constants/icons';
-import { SPACING } from '@/constants/layout';
+import { COMPACT_MAX_FONT_SCALE, SPACING } from '@/constants/layout';
 
 import type { LocateControl } from '../useLocateUser';
 
 interface NearbyHeaderProps {
   title: string;
   locateControl: LocateControl;
-  isPracticableOnly: boolean;
-  onChangeFilter: (isPracticableOnly: boolean) => void;
 }
 
-export function NearbyHeader({
-  title,
-  locateControl,
-  isPracticableOnly,
-  onChangeFilter,
-}: NearbyHeaderProps): ReactElement {
+export function NearbyHeader({ title, locateControl }: NearbyHeaderProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View>
+    <View style={styles.header}>
       <View style={styles.titleRow}>
-        <View style={styles.titles}>
-          <AppText variant="heading" role="heading">
-            {title}
-          </AppText>
-          <DataAge />
-        </View>
+        <AppText
+          variant="heading"
+          role="heading"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
         <RoundButton
           flat
           icon="crosshairs-gps"
@@ -43,29 +35,20 @@ export function NearbyHeader({
           onPress={locateControl.locateUser}
         />
       </View>
-      <ChipScroller label={t('nearby.filterLabel')}>
-        <ChoiceChip
-          label={t('nearby.filterAll')}
-          selected={!isPracticableOnly}
-          onPress={() => onChangeFilter(false)}
-        />
-        <ChoiceChip
-          label={t('nearby.filterPracticable')}
-          icon={RATING_ICONS.GOOD}
-          selected={isPracticableOnly}
-          onPress={() => onChangeFilter(true)}
-        />
-      </ChipScroller>
+      <DataAge />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  header: { alignItems: 'flex-start', paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  // The button is taller than the title.
   titleRow: {
+    width: '100%',
     flexDirection: 'row',
+    alignItems: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.md,
+    marginBottom: -SPACING.xs,
   },
-  titles: { flex: 1, alignItems: 'flex-start', justifyContent: 'center' },
+  title: { flex: 1 },
 });

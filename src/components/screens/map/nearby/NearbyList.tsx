@@ -3,16 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import type { Position, Site } from '@/api/types';
+import { FilterChips } from '@/components/buttons/FilterChips';
 import { SiteRow } from '@/components/previews/SiteRow';
 import { PullToRefresh } from '@/components/states/PullToRefresh';
 import { REGION_CENTER } from '@/constants/basemap';
+import { RATING_ICONS } from '@/constants/icons';
 import { SPACING } from '@/constants/layout';
 import { usePalette } from '@/context/ThemeContext';
 import { assessSite, isPracticableNow } from '@/domain/assessment';
 import type { Town } from '@/domain/gazetteer';
 import { sortSitesByDistance } from '@/domain/nearby';
 import { useConditionsIndex } from '@/hooks/useConditionsIndex';
-import { useFormatters } from '@/hooks/useFormatters';
 import { useManualRefresh } from '@/hooks/useManualRefresh';
 import { useNow } from '@/hooks/useNow';
 import { useSelectedActivity } from '@/hooks/useSelectedActivity';
@@ -40,7 +41,6 @@ export function NearbyList({
 }: NearbyListProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { formatDistance } = useFormatters();
   const { isRefreshing, refreshData } = useManualRefresh();
   const activity = useSelectedActivity();
   const conditions = useConditionsIndex();
@@ -66,12 +66,22 @@ export function NearbyList({
       contentContainerStyle={styles.content}
       refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={refreshData} />}
       ListHeaderComponent={
-        <NearbyHeader
-          title={town ? t('nearby.nearTown', { town: town.name }) : titleWithoutTown}
-          locateControl={locateControl}
-          isPracticableOnly={isPracticableOnly}
-          onChangeFilter={setIsPracticableOnly}
-        />
+        <>
+          <NearbyHeader
+            title={town ? t('nearby.nearTown', { town: town.name }) : titleWithoutTown}
+            locateControl={locateControl}
+          />
+          {sites.length > 0 && (
+            <FilterChips
+              label={t('nearby.filterLabel')}
+              allLabel={t('nearby.filterAll')}
+              filterLabel={t('nearby.filterPracticable')}
+              filterIcon={RATING_ICONS.GOOD}
+              isFiltered={isPracticableOnly}
+              onChange={setIsPracticableOnly}
+            />
+          )}
+        </>
       }
       ListEmptyComponent={
         <NearbyEmptyState
@@ -83,7 +93,7 @@ export function NearbyList({
         <SiteRow
           site={site}
           activity={activity}
-          note={formatDistance(distanceMeters)}
+          distanceMeters={distanceMeters}
           onPress={() => onOpenSite(site)}
         />
       )}

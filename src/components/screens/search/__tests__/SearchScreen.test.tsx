@@ -1,11 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { launchStores } from '@/stores/launchStores';
 import { buildSite } from '@test/factories';
+import { createFailingLaunchApi } from '@test/fakes/fakeLaunchApi';
 import { cacheLaunchData } from '@test/launchData';
 import { advanceTime, pressButton, renderApp } from '@test/render';
 
 async function searchFor(query: string) {
-  await pressButton('Search a site or a place');
+  await pressButton('Search sites and places');
   fireEvent.changeText(screen.getByRole('searchbox'), query);
   await advanceTime();
 }
@@ -75,6 +77,15 @@ it('still finds sites when the gazetteer cannot be read', async () => {
 
   expect(screen.getByText('La Dordogne à Argentat')).toBeOnTheScreen();
   expect(screen.getByText(/Places couldn’t be loaded/)).toBeOnTheScreen();
+});
+
+it('says that sites are not searched when they could not be loaded', async () => {
+  launchStores.sites.setState(launchStores.sites.getInitialState());
+  await renderApp({ launchApi: createFailingLaunchApi() });
+
+  await searchFor('maronne');
+
+  expect(screen.getByText(/Sites couldn’t be loaded/)).toBeOnTheScreen();
 });
 
 describe('choosing a town', () => {
