@@ -38,9 +38,14 @@ const SPREAD_SPACING_POINTS = 44;
 /** Markers just off screen are mounted too, so that a short pan shows no empty strip. */
 const OVERSCAN = buildPadding(-96);
 
-export function buildClusterIndex(sites: readonly Site[], maxZoom: number): ClusterIndex {
+/** Each level of the index holds the clusters for that level's zoom plus `zoomOffset`. */
+export function buildClusterIndex(
+  sites: readonly Site[],
+  maxZoom: number,
+  zoomOffset = 0,
+): ClusterIndex {
   const index: ClusterIndex = new Supercluster({
-    radius: CLUSTER_RADIUS_POINTS,
+    radius: CLUSTER_RADIUS_POINTS / 2 ** zoomOffset,
     extent: TILE_SIZE_POINTS,
     maxZoom,
   });
@@ -86,7 +91,7 @@ export function getExpansionZoom(
   return Math.min(index.options.maxZoom, Math.max(splitZoom, getClusterLevel(currentZoom) + 1));
 }
 
-function getClusterLevel(zoom: number): number {
+export function getClusterLevel(zoom: number): number {
   return Math.floor(zoom + ZOOM_TOLERANCE);
 }
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Site } from '@/api/types';
 import { TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useLoadStatus } from '@/hooks/useLaunchData';
 import { useSnackbarHeight } from '@/stores/snackbarStore';
 
@@ -35,6 +36,7 @@ export function MapOverlay({
   const isEmpty = useLoadStatus('sites') !== 'loading' && sites.length === 0;
   const snackbarHeight = useSnackbarHeight();
   const cardContent = isEmpty ? <NoSitesState /> : children;
+  const areControlsHidden = useIsCompactLayout() && Boolean(cardContent);
 
   return (
     <>
@@ -44,7 +46,7 @@ export function MapOverlay({
         style={[styles.clearArea, !isEmpty && styles.markerClearance]}
         onLayout={camera.handleClearAreaLayout}
       />
-      <MapControls {...locateControl} />
+      {!areControlsHidden && <MapControls {...locateControl} />}
       {cardContent && <FloatingCard>{cardContent}</FloatingCard>}
       <View style={[styles.spacer, { height: CREDITS_CLEARANCE + snackbarHeight }]} />
     </>

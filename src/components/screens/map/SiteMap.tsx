@@ -1,21 +1,16 @@
-import { useEffect, useEffectEvent, useMemo, type ReactElement, type Ref } from 'react';
+import { useEffect, useEffectEvent, type ReactElement, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Site } from '@/api/types';
 import { MapView } from '@/components/map/MapView';
-import { BASEMAP, CAMERA_LIMITS, REGION_CENTER } from '@/constants/basemap';
-import { buildPadding, type CameraTarget } from '@/domain/camera';
-import {
-  buildClusterIndex,
-  buildSiteFeature,
-  getExpansionZoom,
-  listMapFeatures,
-} from '@/domain/clusters';
+import { buildSiteFeature } from '@/domain/clusters';
 import type { Town } from '@/domain/gazetteer';
 import type { MapHandle } from '@/services/map';
 
 import type { MapCamera } from './useMapCamera';
+import { useMapFeatures } from './useMapFeatures';
 import { useMapMarkers } from './useMapMarkers';
+import { useOverviewTarget } from './useOverviewTarget';
 
 interface SiteMapProps {
   ref: Ref<MapHandle>;
@@ -27,13 +22,6 @@ interface SiteMapProps {
   onSelectSite: (siteId: string | null) => void;
 }
 
-/** The top padding is about the height of the header, which is not laid out yet. */
-const REGION_TARGET: CameraTarget = {
-  positions: [REGION_CENTER],
-  maxZoom: BASEMAP.countryMaxZoom,
-  padding: { ...buildPadding(0), top: 120 },
-};
-
 export function SiteMap({
   ref,
   camera,
@@ -43,12 +31,8 @@ export function SiteMap({
   interactive,
   onSelectSite,
 }: SiteMapProps): ReactElement {
-  const { viewport } = camera;
-  const index = useMemo(() => buildClusterIndex(sites, CAMERA_LIMITS.maxZoom), [sites]);
-  const features = useMemo(
-    () => (viewport ? listMapFeatures(index, viewport) : []),
-    [index, viewport],
-  );
+  const overviewTarget = useOverviewTarget(camera);
+  const { features, getSplitZoom } = useMapFeatures(sites, camera.viewport);
   // The selected site keeps a marker of its own when a cluster absorbs it.
   const isSelectionAbsent = selectedSite && !features.some(({ id }) => id === selectedSite.id);
   const markers = useMapMarkers(
@@ -59,7 +43,7 @@ export function SiteMap({
 
   const revealMarker = useEffectEvent((markerId: string | undefined) => {
     const marker = markers.find(({ id }) => id === markerId);
-    if (marker && !camera.isInClearArea(marker)) camera.centerOn(marker, viewport?.zoom);
+    if (marker && !camera.isInClearArea(marker)) camera.centerOn(marker, camera.viewport?.zoom);
   });
   // The card's height is known only after the selection, when the bottom padding changes.
   useEffect(() => revealMarker(selectedSite?.id), [selectedSite?.id, camera.padding.bottom]);
@@ -67,9 +51,9 @@ export function SiteMap({
   function handleMarkerPress(markerId: string): void {
     const feature = features.find(({ id }) => id === markerId);
     if (feature?.kind === 'site') onSelectSite(feature.site.id);
-    if (feature?.kind === 'cluster' && viewport) {
+    if (feature?.kind === 'cluster') {
       onSelectSite(null);
-      camera.centerOn(feature.position, getExpansionZoom(index, feature, viewport.zoom));
+      camera.centerOn(feature.position, getSplitZoom(feature));
     }
   }
 
@@ -77,7 +61,7 @@ export function SiteMap({
     <MapView
       ref={ref}
       style={StyleSheet.absoluteFill}
-      initialTarget={REGION_TARGET}
+      initialTarget={overviewTarget}
       markers={markers}
       interactive={interactive}
       onPress={() => onSelectSite(null)}

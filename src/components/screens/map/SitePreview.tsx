@@ -6,11 +6,13 @@ import type { Site } from '@/api/types';
 import { AssessmentBadges } from '@/components/badges/AssessmentBadges';
 import { IconBadge } from '@/components/badges/IconBadge';
 import { Touchable } from '@/components/buttons/Touchable';
+import { Icon } from '@/components/icons/Icon';
 import { SiteImage } from '@/components/previews/SiteImage';
 import { AppText } from '@/components/text/AppText';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { usePalette } from '@/context/ThemeContext';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useNow } from '@/hooks/useNow';
 import { useSelectedActivity } from '@/hooks/useSelectedActivity';
 import { useSiteAssessment } from '@/hooks/useSiteAssessment';
@@ -28,6 +30,7 @@ export function SitePreview({ site, onOpen, onClose }: SitePreviewProps): ReactE
   const palette = usePalette();
   const { formatAssessment, formatRatingDetail, formatReading } = useFormatters();
   const now = useNow();
+  const imageStyle = useHasLargeText() ? styles.narrowImage : styles.image;
   const assessment = useSiteAssessment(site, useSelectedActivity());
   const { result, readings } = assessment;
   const ratingDetail = formatRatingDetail(result);
@@ -39,11 +42,14 @@ export function SitePreview({ site, onOpen, onClose }: SitePreviewProps): ReactE
   return (
     <View>
       <Touchable label={labelParts.join(', ')} onPress={onOpen} style={styles.row}>
-        <SiteImage key={site.id} site={site} size="thumbnail" style={styles.image} />
+        <SiteImage key={site.id} site={site} size="thumbnail" style={imageStyle} />
         <View style={styles.details}>
-          <AppText variant="bodyStrong" numberOfLines={3}>
-            {site.name}
-          </AppText>
+          <View style={styles.titleRow}>
+            <AppText variant="bodyStrong" style={styles.title}>
+              {site.name}
+            </AppText>
+            <Icon name="chevron-right" size={22} color={palette.accent} />
+          </View>
           <AssessmentBadges assessment={assessment} />
           {ratingDetail !== null && (
             <AppText variant="label" color={palette.rating[result.rating].text}>
@@ -66,7 +72,10 @@ export function SitePreview({ site, onOpen, onClose }: SitePreviewProps): ReactE
 
 const styles = StyleSheet.create({
   row: { minHeight: 120, flexDirection: 'row' },
-  image: { width: '30%' },
+  image: { width: '28%' },
+  narrowImage: { width: TOUCH_TARGET_SIZE },
+  titleRow: { flexDirection: 'row', marginEnd: -6 },
+  title: { flex: 1 },
   details: { flex: 1, justifyContent: 'center', gap: 6, padding: SPACING.md },
   closeButton: {
     position: 'absolute',

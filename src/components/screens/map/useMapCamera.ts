@@ -1,4 +1,4 @@
-import { useState, type RefObject } from 'react';
+import { useRef, useState, type RefObject } from 'react';
 import type { LayoutChangeEvent, LayoutRectangle } from 'react-native';
 
 import type { Position } from '@/api/types';
@@ -17,6 +17,8 @@ export interface MapCamera {
   handleClearAreaLayout: (event: LayoutChangeEvent) => void;
   /** Centres `position` in the clear area; by default, at a zoom that shows its surroundings. */
   centerOn: (position: Position, zoom?: number) => void;
+  /** Does nothing once `centerOn` has been called. */
+  moveUnlessCentered: (target: CameraTarget) => void;
   isInClearArea: (position: Position) => boolean;
 }
 
@@ -30,6 +32,7 @@ function getSurroundingsZoom(position: Position): number {
 export function useMapCamera(mapRef: RefObject<MapHandle | null>): MapCamera {
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [clearArea, setClearArea] = useState<LayoutRectangle | null>(null);
+  const wasCenteredRef = useRef(false);
 
   const coveredTop = clearArea?.y ?? 0;
   const coveredBottom = viewport && clearArea ? viewport.height - coveredTop - clearArea.height : 0;
@@ -51,7 +54,11 @@ export function useMapCamera(mapRef: RefObject<MapHandle | null>): MapCamera {
     },
     centerOn(position, zoom) {
       const maxZoom = zoom ?? getSurroundingsZoom(position);
+      wasCenteredRef.current = true;
       mapRef.current?.moveCamera({ positions: [position], maxZoom, padding });
+    },
+    moveUnlessCentered(target) {
+      if (!wasCenteredRef.current) mapRef.current?.moveCamera(target);
     },
     isInClearArea: (position) => clearBounds === null || containsPosition(clearBounds, position),
   };

@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'd3-array';
 
+import { REGION_CENTER } from '@/constants/basemap';
 import { projectPosition } from '@/domain/geography';
+import { launchStores } from '@/stores/launchStores';
 import { buildAlert, buildReading, buildSite, buildTimestamp } from '@test/factories';
 import { createFailingLaunchApi } from '@test/fakes/fakeLaunchApi';
 import { createFakeLocation, USER_POSITION } from '@test/fakes/fakeLocation';
@@ -14,6 +16,8 @@ const LAKE = buildSite({
   kind: 'lake',
   activities: ['LAUNCH_RAMP'],
 });
+
+const REGION_CAMERA = { center: REGION_CENTER, zoom: 8 };
 
 describe('markers', () => {
   it.each([
@@ -57,6 +61,15 @@ describe('markers', () => {
     expect(map.props.markers.map(({ id }) => id).sort()).toEqual(['site-1', 'site-2']);
   });
 
+  it('splits a cluster halfway between two zoom levels', async () => {
+    cacheLaunchData({ sites: [buildSite({ lon: 2 }), buildSite({ id: 'site-2', lon: 2.3 })] });
+    const { map } = await renderApp();
+
+    act(() => map.setCamera({ center: map.viewport.center, zoom: 7.5 }));
+
+    expect(map.props.markers.map(({ id }) => id).sort()).toEqual(['site-1', 'site-2']);
+  });
+
   it('mounts at most 150 markers, the selected site and the user included', async () => {
     cacheLaunchData({ sites: range(400).map((index) => buildSite({ id: `site-${index}` })) });
     const { map } = await renderApp();
@@ -83,6 +96,7 @@ describe('markers', () => {
     const site = buildSite({ lat: 44.2 });
     cacheLaunchData({ sites: [site] });
     const { map } = await renderApp();
+    act(() => map.setCamera(REGION_CAMERA));
     await pressButton(/^La Dordogne/);
 
     const layout = { y: 150, height: 300 };
@@ -171,6 +185,15 @@ describe('states', () => {
     expect(screen.getByRole('progressbar', { name: 'Loading sites…' })).toBeOnTheScreen();
   });
 
+  it('names the rated activity when only the activities failed to load', async () => {
+    cacheLaunchData();
+    launchStores.activities.setState(launchStores.activities.getInitialState());
+
+    await renderApp({ launchApi: createFailingLaunchApi() });
+
+    expect(screen.getByRole('radio', { name: 'Canoe-kayak' })).toBeChecked();
+  });
+
   it('explains a first launch with no network', async () => {
     await renderApp({ launchApi: createFailingLaunchApi() });
 
@@ -190,9 +213,19 @@ describe('states', () => {
       sites: [buildSite({ id: 'far', lon: 8 }), buildSite({ id: 'near', lon: 6 })],
     });
     const { map } = await renderApp();
+    act(() => map.setCamera(REGION_CAMERA));
 
     await pressButton('No sites in this area, Show the nearest');
 
     expect(map.props.markers).toMatchObject([{ id: 'near' }]);
   });
+});
+
+it('opens the rating guide', async () => {
+  cacheLaunchData();
+  await renderApp();
+
+  await pressButton('What the colours mean');
+
+  expect(screen.getByText('Not practicable')).toBeOnTheScreen();
 });

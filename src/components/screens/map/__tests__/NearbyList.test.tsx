@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { REGION_CENTER } from '@/constants/basemap';
 import { buildAlert, buildReading, buildSite, buildThreshold } from '@test/factories';
 import { cacheLaunchData } from '@test/launchData';
 import { pressButton, renderApp } from '@test/render';
@@ -14,7 +15,8 @@ const SITES = [
 async function openNearbyList(launchData = {}) {
   const thresholds = SITES.map(({ id }) => buildThreshold({ siteId: id }));
   cacheLaunchData({ sites: SITES, thresholds, ...launchData });
-  await renderApp();
+  const { map } = await renderApp();
+  act(() => map.setCamera({ center: REGION_CENTER, zoom: 8 }));
   await pressButton('Show nearby sites');
 }
 

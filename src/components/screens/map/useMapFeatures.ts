@@ -1,0 +1,44 @@
+import { useMemo } from 'react';
+
+import type { Site } from '@/api/types';
+import { CAMERA_LIMITS } from '@/constants/basemap';
+import type { Viewport } from '@/domain/camera';
+import {
+  buildClusterIndex,
+  getClusterLevel,
+  getExpansionZoom,
+  listMapFeatures,
+  type ClusterFeature,
+  type MapFeature,
+} from '@/domain/clusters';
+
+interface MapFeatures {
+  features: MapFeature[];
+  getSplitZoom: (cluster: ClusterFeature) => number;
+}
+
+const HALF_LEVEL = 0.5;
+
+/** A cluster hides its ratings, so a second index splits clusters halfway between zoom levels. */
+export function useMapFeatures(sites: readonly Site[], viewport: Viewport | null): MapFeatures {
+  const { minZoom, maxZoom } = CAMERA_LIMITS;
+  const wholeLevelIndex = useMemo(() => buildClusterIndex(sites, maxZoom), [sites, maxZoom]);
+  const halfLevelIndex = useMemo(
+    () => buildClusterIndex(sites, maxZoom, HALF_LEVEL),
+    [sites, maxZoom],
+  );
+
+  const zoom = viewport?.zoom ?? minZoom;
+  const isPastHalfLevel = getClusterLevel(zoom - HALF_LEVEL) === getClusterLevel(zoom);
+  const index = isPastHalfLevel ? halfLevelIndex : wholeLevelIndex;
+  const features = useMemo(
+    () => (viewport ? listMapFeatures(index, viewport) : []),
+    [index, viewport],
+  );
+
+  return {
+    features,
+    getSplitZoom: (cluster) =>
+      getExpansionZoom(index, cluster, zoom) + (isPastHalfLevel ? HALF_LEVEL : 0),
+  };
+}
