@@ -3,37 +3,34 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/states/EmptyState';
 import { LoadFailedState } from '@/components/states/LoadFailedState';
-import { Skeleton, SkeletonBlock } from '@/components/states/Skeleton';
-import { SPACING } from '@/constants/layout';
-import { useLoadStatus } from '@/hooks/useLaunchData';
+import { areAlertsCurrent } from '@/domain/rating';
+import { useConditionsIndex } from '@/hooks/useConditionsIndex';
+import { useIsOffline } from '@/hooks/useLaunchData';
+import { useNow } from '@/hooks/useNow';
 import { useFavouriteSiteIds } from '@/stores/favouritesStore';
 
-const PLACEHOLDER_CARD_HEIGHT = 168;
+import { AlertsPlaceholder } from './AlertsPlaceholder';
 
-/** Explains why no active alert is listed. Unloaded alerts are never presented as "none". */
+/** Explains why no active alert is listed. A missing or outdated list never reads as "none". */
 export function AlertsEmptyState({
   isFavouritesOnly,
 }: {
   isFavouritesOnly: boolean;
 }): ReactElement {
   const { t } = useTranslation();
-  const status = useLoadStatus('alerts');
+  const { alertsConfirmedAt } = useConditionsIndex();
+  const isCurrent = areAlertsCurrent({ alertsConfirmedAt, now: useNow() });
+  const isOffline = useIsOffline();
   const hasFavourites = useFavouriteSiteIds().length > 0;
 
-  if (status === 'loading') {
-    return (
-      <Skeleton style={{ gap: SPACING.md }}>
-        <SkeletonBlock height={PLACEHOLDER_CARD_HEIGHT} />
-        <SkeletonBlock height={PLACEHOLDER_CARD_HEIGHT} />
-      </Skeleton>
-    );
-  }
-  if (status === 'failed') {
-    return (
+  if (!isCurrent) {
+    return isOffline ? (
       <LoadFailedState
         title={t('alerts.loadFailed.title')}
         message={t('alerts.loadFailed.message')}
       />
+    ) : (
+      <AlertsPlaceholder />
     );
   }
   const favouritesKey = hasFavourites ? 'emptyFavourites' : 'noFavourites';

@@ -2,8 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
 
-import { ChipScroller } from '@/components/buttons/ChipScroller';
-import { ChoiceChip } from '@/components/buttons/ChoiceChip';
+import { FilterChips } from '@/components/buttons/FilterChips';
 import { Screen } from '@/components/layout/Screen';
 import { DataAge } from '@/components/states/DataAge';
 import { PullToRefresh } from '@/components/states/PullToRefresh';
@@ -37,20 +36,17 @@ export function AlertsScreen(): ReactElement {
 
   return (
     <Screen title={t('alerts.title')} subtitle={<DataAge />}>
-      <ChipScroller label={t('alerts.filterLabel')}>
-        <ChoiceChip
-          label={t('alerts.filterAll')}
-          selected={!isFavouritesOnly}
-          onPress={() => setIsFavouritesOnly(false)}
-        />
-        <ChoiceChip
-          label={t('alerts.filterFavourites')}
-          icon="star-outline"
-          selected={isFavouritesOnly}
-          onPress={() => setIsFavouritesOnly(true)}
-        />
-      </ChipScroller>
+      <FilterChips
+        label={t('alerts.filterLabel')}
+        allLabel={t('alerts.filterAll')}
+        filterLabel={t('alerts.filterFavourites')}
+        filterIcon="star-outline"
+        isFiltered={isFavouritesOnly}
+        onChange={setIsFavouritesOnly}
+      />
       <SectionList
+        // Another filter starts again from its newest alert.
+        key={String(isFavouritesOnly)}
         sections={sections}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={styles.list}

@@ -1,14 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildAlert, buildTimestamp } from '@test/factories';
+import { addFavourite } from '@/stores/favouritesStore';
+import { pressControl } from '@test/account';
+import { buildAlert, buildSite, buildTimestamp } from '@test/factories';
 import { createFailingLaunchApi } from '@test/fakes/fakeLaunchApi';
 import { cacheLaunchData } from '@test/launchData';
-import { advanceTime, renderApp } from '@test/render';
+import { advanceTime, pressButton, renderApp } from '@test/render';
+
+const SITE_NAMES = ['Argentat', 'Beaulieu', 'Souillac', 'Espalion', 'Peyrissac'];
+const SITES = SITE_NAMES.map((name) => buildSite({ id: name, name }));
 
 async function openAlertsScreen(services = {}) {
   await renderApp(services);
-  fireEvent.press(screen.getByLabelText(/^Alerts(, \d+ in force)?$/));
-  await advanceTime();
+  await pressControl(/^Alerts(, \d+ in force)?$/);
 }
 
 function listHeadings() {
@@ -63,4 +67,81 @@ it('does not present alerts that never loaded as an empty list', async () => {
   await openAlertsScreen({ launchApi: createFailingLaunchApi() });
 
   expect(listHeadings()).toEqual(['Alerts', 'Alerts couldn’t be loaded']);
+});
+
+it('does not present a list that is 7 hours old as an empty list', async () => {
+  cacheLaunchData({ alerts: [] }, Date.parse(buildTimestamp(-7)));
+
+  await openAlertsScreen({ launchApi: createFailingLaunchApi() });
+
+  expect(listHeadings()).toEqual(['Alerts', 'Alerts couldn’t be loaded']);
+});
+
+it('shows placeholders until the alerts first load', async () => {
+  await openAlertsScreen({ launchApi: { fetchResource: () => new Promise(() => {}) } });
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
+describe('the favourites filter', () => {
+  beforeEach(() =>
+    cacheLaunchData({
+      sites: SITES,
+      alerts: [
+        buildAlert({ id: 'a', title: 'Upstream works', siteIds: ['Argentat', 'Beaulieu'] }),
+        buildAlert({ id: 'b', title: 'Downstream works', siteIds: ['Souillac'] }),
+      ],
+    }),
+  );
+
+  it('keeps only the alerts that affect a favourite', async () => {
+    addFavourite('Beaulieu');
+    await openAlertsScreen();
+
+    await pressControl('Favourites only');
+
+    expect(listHeadings()).toEqual(['Alerts', 'Upstream works']);
+  });
+
+  it('says that no alert affects the favourites', async () => {
+    addFavourite('Espalion');
+    await openAlertsScreen();
+
+    await pressControl('Favourites only');
+
+    expect(listHeadings()).toEqual(['Alerts', 'No alerts on your favourites']);
+  });
+
+  it('says that there is no favourite', async () => {
+    await openAlertsScreen();
+
+    await pressControl('Favourites only');
+
+    expect(listHeadings()).toEqual(['Alerts', 'No favourites to follow']);
+  });
+});
+
+describe('an alert on five sites', () => {
+  beforeEach(() =>
+    cacheLaunchData({ sites: SITES, alerts: [buildAlert({ siteIds: SITE_NAMES })] }),
+  );
+
+  it.each(SITE_NAMES)('leads to %s', async (siteName) => {
+    await openAlertsScreen();
+    await pressButton('Show all 5 sites');
+
+    await pressButton(siteName);
+
+    expect(screen.getByRole('heading', { name: siteName })).toBeOnTheScreen();
+  });
+
+  it('leads from a press on its card to the affected favourite', async () => {
+    addFavourite('Peyrissac');
+    await openAlertsScreen();
+
+    fireEvent.press(screen.getByText('Work on the weir'));
+    await advanceTime();
+
+    expect(screen.getByRole('heading', { name: 'Peyrissac' })).toBeOnTheScreen();
+  });
 });
