@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/buttons/Button';
 import { Icon } from '@/components/icons/Icon';
 import { Landscape } from '@/components/illustrations/Landscape';
+import { Card } from '@/components/layout/Card';
 import { AppText } from '@/components/text/AppText';
 import { COMPACT_MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/layout';
 import { usePalette } from '@/context/ThemeContext';
@@ -40,8 +41,14 @@ export function DisclaimerScreen({ isUpdate, onAccept }: DisclaimerScreenProps):
           <AppText variant="title" role="heading" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
             {t('disclaimer.title')}
           </AppText>
-          {isUpdate && <AppText secondary>{t('disclaimer.updated')}</AppText>}
         </View>
+        {isUpdate && (
+          <Card style={[styles.update, { backgroundColor: palette.accentTone.background }]}>
+            <AppText variant="label" color={palette.accentTone.text}>
+              {t('disclaimer.updated')}
+            </AppText>
+          </Card>
+        )}
         <SafetyNotice />
         <Button label={t('disclaimer.accept')} onPress={onAccept} style={styles.accept} />
       </View>
@@ -60,5 +67,6 @@ const styles = StyleSheet.create({
   },
   titles: { gap: SPACING.xs },
   brand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  update: { marginTop: -SPACING.sm, paddingVertical: SPACING.md },
   accept: { marginTop: SPACING.sm },
 });

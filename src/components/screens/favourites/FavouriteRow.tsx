@@ -88,8 +88,9 @@ export function FavouriteRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', borderRadius: RADIUS.card },
-  site: { flex: 1 },
+  // The margin keeps the corners of a dragged row, which is enlarged, on screen.
+  row: { flexDirection: 'row', marginHorizontal: SPACING.sm, borderRadius: RADIUS.card },
+  site: { flex: 1, marginStart: -SPACING.sm },
   handle: {
     width: TOUCH_TARGET_SIZE,
     height: TOUCH_TARGET_SIZE,
@@ -97,6 +98,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     // Overlaps the padding of `SiteRow`.
-    marginStart: -SPACING.lg,
+    marginStart: -SPACING.xl,
+    marginEnd: -SPACING.xs,
   },
 });

@@ -18,7 +18,7 @@ const OPAQUE_DRAGGED_ROW = { opacity: 1 };
 export function FavouritesList({ sites }: { sites: Site[] }): ReactElement {
   const { t } = useTranslation();
   const { isRefreshing, refreshData } = useManualRefresh();
-  const { isTouching, listProps } = useDragGesture();
+  const { isTouching, canPullToRefresh, listProps } = useDragGesture();
 
   function moveSite(fromIndex: number, toIndex: number): void {
     reorderFavourites(reorderItems(sites, fromIndex, toIndex).map(({ id }) => id));
@@ -45,7 +45,13 @@ export function FavouritesList({ sites }: { sites: Site[] }): ReactElement {
         />
       )}
       ListHeaderComponent={<OverflowNotice style={styles.notice} />}
-      refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={refreshData} />}
+      refreshControl={
+        <PullToRefresh
+          enabled={canPullToRefresh || isRefreshing}
+          refreshing={isRefreshing}
+          onRefresh={refreshData}
+        />
+      }
       contentContainerStyle={styles.list}
       cellAnimations={OPAQUE_DRAGGED_ROW}
       shouldUpdateActiveItem

@@ -1,10 +1,13 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 interface DragGesture {
   /** True while a finger is on the list. */
   isTouching: SharedValue<boolean>;
+  /** False during a drag: on Android, dragging a row down would also pull the refresh control. */
+  canPullToRefresh: boolean;
   listProps: { panGesture: PanGesture; onDragStart: () => void; onDragEnd: () => void };
 }
 
@@ -15,6 +18,7 @@ interface DragGesture {
 export function useDragGesture(): DragGesture {
   const isTouching = useSharedValue(false);
   const isDragging = useSharedValue(false);
+  const [canPullToRefresh, setCanPullToRefresh] = useState(true);
 
   const panGesture = useMemo(() => {
     const endTouch = () => {
@@ -38,11 +42,13 @@ export function useDragGesture(): DragGesture {
   const onDragStart = () => {
     'worklet';
     isDragging.set(true);
+    scheduleOnRN(setCanPullToRefresh, false);
   };
   const onDragEnd = () => {
     'worklet';
     isDragging.set(false);
+    scheduleOnRN(setCanPullToRefresh, true);
   };
 
-  return { isTouching, listProps: { panGesture, onDragStart, onDragEnd } };
+  return { isTouching, canPullToRefresh, listProps: { panGesture, onDragStart, onDragEnd } };
 }

@@ -38,13 +38,6 @@ export function EmailForm({ defaultEmail, onSubmit }: EmailFormProps): ReactElem
 
   return (
     <>
-      <Card>
-        <IconParagraph
-          icon="email-fast-outline"
-          title={t('signIn.email.title')}
-          body={t('signIn.email.intro')}
-        />
-      </Card>
       <TextField
         control={control}
         name="email"
@@ -57,6 +50,13 @@ export function EmailForm({ defaultEmail, onSubmit }: EmailFormProps): ReactElem
         onSubmitEditing={isSubmitting ? undefined : submitForm}
       />
       <Button label={t('signIn.email.submit')} busy={isSubmitting} onPress={submitForm} />
+      <Card>
+        <IconParagraph
+          icon="email-fast-outline"
+          title={t('signIn.email.title')}
+          body={t('signIn.email.intro')}
+        />
+      </Card>
       <Button
         variant="plain"
         icon="content-paste"

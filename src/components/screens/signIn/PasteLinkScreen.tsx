@@ -29,13 +29,6 @@ export function PasteLinkScreen(): ReactElement {
 
   return (
     <SignInLayout title={t('signIn.paste.title')}>
-      <Card>
-        <IconParagraph
-          icon="link-variant"
-          title={t('signIn.paste.introTitle')}
-          body={t('signIn.paste.intro')}
-        />
-      </Card>
       <TextField
         control={control}
         name="link"
@@ -49,6 +42,13 @@ export function PasteLinkScreen(): ReactElement {
         onSubmitEditing={submitForm}
       />
       <Button label={t('signIn.title')} onPress={submitForm} />
+      <Card>
+        <IconParagraph
+          icon="link-variant"
+          title={t('signIn.paste.introTitle')}
+          body={t('signIn.paste.intro')}
+        />
+      </Card>
     </SignInLayout>
   );
 }

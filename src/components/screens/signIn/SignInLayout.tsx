@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '@/components/layout/Screen';
 import { SPACING } from '@/constants/layout';
 
+/** Put a field and its button first: on a small phone the keyboard covers the rest. */
 export function SignInLayout({
   title,
   children,
