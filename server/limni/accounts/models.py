@@ -55,3 +55,15 @@ class Favourite(Base):
     )
     position: Mapped[int]
     added_at: Mapped[TimestampDefaultNow]
+
+
+class FavouritesWrite(Base):
+    """An applied PUT /me/favourites, kept so that its retry is not applied again."""
+
+    __tablename__ = "favourites_writes"
+
+    user_id: Mapped[uuid.UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    idempotency_key: Mapped[str] = mapped_column(primary_key=True)
+    expires_at: Mapped[datetime]

@@ -8,8 +8,14 @@ from limni.accounts.favourites import (
     list_favourites,
     replace_favourites,
 )
+from limni.accounts.idempotency import is_write_applied, record_write
 from limni.accounts.models import User
-from limni.accounts.schemas import FavouriteSchema, ProfileUpdateSchema, UserProfileSchema
+from limni.accounts.schemas import (
+    FavouriteSchema,
+    IdempotencyHeaderSchema,
+    ProfileUpdateSchema,
+    UserProfileSchema,
+)
 from limni.accounts.sessions import get_signed_in_user, lock_signed_in_user
 from limni.accounts.users import delete_user
 from limni.errors import ApiError, ErrorCode
@@ -29,7 +35,7 @@ IF_MATCH_PARAMETER = {
 blueprint = AccountBlueprint("profile", description="The signed-in user's own data.")
 
 
-def build_favourites_response(user: User) -> FavouritesResponse:
+def _build_favourites_response(user: User) -> FavouritesResponse:
     items = list_favourites(user)
     # Weak, because compression rewrites a strong ETag.
     return items, {"ETag": quote_etag(compute_etag(items), weak=True)}
@@ -70,25 +76,33 @@ def delete_account() -> None:
 @blueprint.response(200, FavouriteSchema(many=True), headers=ETAG_HEADER)
 def get_favourites() -> FavouritesResponse:
     """List the favourites in the user's order."""
-    return build_favourites_response(get_signed_in_user())
+    return _build_favourites_response(get_signed_in_user())
 
 
 @blueprint.put("/me/favourites")
 @blueprint.require_session
 @blueprint.doc(parameters=[IF_MATCH_PARAMETER])
 @blueprint.arguments(FavouriteSchema(many=True))
+@blueprint.arguments(IdempotencyHeaderSchema, location="headers", as_kwargs=True)
 @blueprint.response(200, FavouriteSchema(many=True), headers=ETAG_HEADER)
-def put_favourites(items: list[FavouriteItem]) -> FavouritesResponse:
+def put_favourites(
+    items: list[FavouriteItem], idempotency_key: str | None = None
+) -> FavouritesResponse:
     """Replace the favourites. Duplicates and deleted sites are dropped.
 
-    The response is 412 PRECONDITION_FAILED unless If-Match is the current ETag.
+    The response is 412 PRECONDITION_FAILED unless If-Match is the current ETag. A request whose
+    Idempotency-Key was already applied changes nothing, and returns the current list.
     """
     user = lock_signed_in_user()
+    if idempotency_key and is_write_applied(user, idempotency_key):
+        return _build_favourites_response(user)
     if not request.if_match.contains_weak(compute_etag(list_favourites(user))):
         raise ApiError(
             ErrorCode.PRECONDITION_FAILED, "If-Match is not the current ETag of /me/favourites."
         )
     replace_favourites(user, items)
-    response = build_favourites_response(user)
+    if idempotency_key:
+        record_write(user, idempotency_key)
+    response = _build_favourites_response(user)
     db.session.commit()
     return response

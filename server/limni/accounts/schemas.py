@@ -24,7 +24,7 @@ class NormalisedEmail(fields.String):
         return f"{address.local_part}@{address.ascii_domain}".lower()
 
 
-def validate_since_epoch(time: datetime) -> None:
+def _validate_since_epoch(time: datetime) -> None:
     if time < UNIX_EPOCH:
         raise ValidationError(f"{time.isoformat()} is before {UNIX_EPOCH.isoformat()}.")
 
@@ -59,4 +59,12 @@ class SessionSchema(CamelCaseSchema):
 class FavouriteSchema(CamelCaseSchema):
     site_id = fields.UUID(required=True)
     position = fields.Integer(required=True, strict=True, validate=validate.Range(min=0))
-    added_at = UtcDateTime(required=True, validate=validate_since_epoch)
+    added_at = UtcDateTime(required=True, validate=_validate_since_epoch)
+
+
+class IdempotencyHeaderSchema(CamelCaseSchema):
+    idempotency_key = fields.String(
+        data_key="Idempotency-Key",
+        validate=validate.Regexp(r"^[A-Za-z0-9._-]{1,64}$"),
+        metadata={"description": "Identifies the write. A retry sends the same value."},
+    )
