@@ -10,6 +10,8 @@ import {
   NOW,
 } from './factories';
 
+export const CACHED_ETAG = 'W/"cached"';
+
 export type LaunchData = { [Name in LaunchResource]: LaunchItems[Name][] };
 
 export function buildLaunchData(overrides: Partial<LaunchData> = {}): LaunchData {
@@ -29,6 +31,6 @@ export function buildLaunchData(overrides: Partial<LaunchData> = {}): LaunchData
 export function cacheLaunchData(overrides: Partial<LaunchData> = {}, fetchedAt = NOW) {
   const data = buildLaunchData(overrides);
   for (const name of LAUNCH_RESOURCES) {
-    launchStores[name].setState({ items: data[name], etag: 'W/"cached"', fetchedAt });
+    launchStores[name].setState({ items: data[name], etag: CACHED_ETAG, fetchedAt });
   }
 }

@@ -1,4 +1,9 @@
-import type { AxiosInstance, AxiosRequestConfig, AxiosResponse } from 'axios';
+import {
+  HttpStatusCode,
+  type AxiosInstance,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
 import { z } from 'zod';
 
 import type { FavouriteEntry } from '@/domain/favourites';
@@ -21,8 +26,15 @@ export interface AccountApi {
   updateProfile(token: string, changes: ProfileUpdate): Promise<UserProfile>;
   deleteAccount(token: string): Promise<void>;
   fetchFavourites(token: string): Promise<VersionedFavourites>;
-  /** Rejects with PRECONDITION_FAILED if the server's list no longer has `list.etag`. */
-  replaceFavourites(token: string, list: VersionedFavourites): Promise<VersionedFavourites>;
+  /**
+   * Rejects with PRECONDITION_FAILED if the server's list no longer has `list.etag`. If a write
+   * with `idempotencyKey` was already applied, changes nothing and returns the server's list.
+   */
+  replaceFavourites(
+    token: string,
+    list: VersionedFavourites,
+    idempotencyKey: string,
+  ): Promise<VersionedFavourites>;
 }
 
 export const profileSchema: z.ZodType<UserProfile> = z.object({
@@ -35,6 +47,11 @@ export const profileSchema: z.ZodType<UserProfile> = z.object({
 export const favouriteEntrySchema = z.object({ siteId: z.string(), addedAt: z.string() });
 const sessionSchema: z.ZodType<Session> = z.object({ token: z.string(), profile: profileSchema });
 
+/** For a call with no response body, only the status tells the API from a captive portal. */
+function requireStatus(expectedStatus: HttpStatusCode): AxiosRequestConfig {
+  return { validateStatus: (status) => status === expectedStatus };
+}
+
 export function createAccountApi(httpClient: AxiosInstance): AccountApi {
   function sendRequest(token: string, config: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
     const headers = { ...config.headers, Authorization: `Bearer ${token}` };
@@ -43,14 +60,22 @@ export function createAccountApi(httpClient: AxiosInstance): AccountApi {
 
   return {
     async requestLink(email, language) {
-      await httpClient.post('/auth/request-link', { email, language });
+      await httpClient.post(
+        '/auth/request-link',
+        { email, language },
+        requireStatus(HttpStatusCode.Accepted),
+      );
     },
     async verifyCode(code) {
       const response = await httpClient.post<unknown>('/auth/verify', { code });
       return sessionSchema.parse(response.data);
     },
     async revokeToken(token) {
-      await sendRequest(token, { method: 'POST', url: '/auth/sign-out' });
+      await sendRequest(token, {
+        method: 'POST',
+        url: '/auth/sign-out',
+        ...requireStatus(HttpStatusCode.NoContent),
+      });
     },
     async fetchProfile(token) {
       const response = await sendRequest(token, { url: '/me' });
@@ -61,16 +86,20 @@ export function createAccountApi(httpClient: AxiosInstance): AccountApi {
       return profileSchema.parse(response.data);
     },
     async deleteAccount(token) {
-      await sendRequest(token, { method: 'DELETE', url: '/me' });
+      await sendRequest(token, {
+        method: 'DELETE',
+        url: '/me',
+        ...requireStatus(HttpStatusCode.NoContent),
+      });
     },
     async fetchFavourites(token) {
       return parseFavourites(await sendRequest(token, { url: '/me/favourites' }));
     },
-    async replaceFavourites(token, { favourites, etag }) {
+    async replaceFavourites(token, { favourites, etag }, idempotencyKey) {
       const response = await sendRequest(token, {
         method: 'PUT',
         url: '/me/favourites',
-        headers: { 'If-Match': etag },
+        headers: { 'If-Match': etag, 'Idempotency-Key': idempotencyKey },
         data: favourites.map((entry, position): Favourite => ({ ...entry, position })),
       });
       return parseFavourites(response);

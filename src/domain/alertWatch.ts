@@ -18,9 +18,23 @@ export interface AlertAnnouncement {
   siteIds: [string, ...string[]];
 }
 
+type WatchStart = Pick<AlertWatch, 'siteId' | 'startedAt'>;
+
+/** A star from another device can arrive after an alert that followed it, which stays new. */
+export function startAlertWatch(
+  start: WatchStart,
+  cachedAlerts: readonly Alert[],
+  fetchedAt: number,
+): AlertWatch {
+  const earlierAlerts = cachedAlerts.filter(
+    ({ publishedAt }) => Date.parse(publishedAt) <= start.startedAt,
+  );
+  return recordAlerts(start, earlierAlerts, fetchedAt);
+}
+
 /** Returns a watch for which nothing in `alerts` is new. */
 export function recordAlerts(
-  { siteId, startedAt }: Pick<AlertWatch, 'siteId' | 'startedAt'>,
+  { siteId, startedAt }: WatchStart,
   alerts: readonly Alert[],
   fetchedAt: number,
 ): AlertWatch {

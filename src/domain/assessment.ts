@@ -10,7 +10,7 @@ export interface ConditionsIndex {
   thresholdsBySiteId: Map<string, Threshold[]>;
   readingsByGaugeId: Map<string, LatestReading[]>;
   alertsBySiteId: Map<string, Alert[]>;
-  alertsFetchedAt: number | null;
+  alertsConfirmedAt: number | null;
 }
 
 /** Everything that a marker, card or row shows about one site and activity. */
@@ -30,7 +30,7 @@ export function buildConditionsIndex(
   thresholds: readonly Threshold[],
   latestReadings: readonly LatestReading[],
   alerts: readonly Alert[],
-  alertsFetchedAt: number | null,
+  alertsConfirmedAt: number | null,
 ): ConditionsIndex {
   const alertsBySiteId = new Map<string, Alert[]>();
   for (const alert of alerts) {
@@ -42,7 +42,7 @@ export function buildConditionsIndex(
     thresholdsBySiteId: group(thresholds, ({ siteId }) => siteId),
     readingsByGaugeId: group(latestReadings, ({ gaugeId }) => gaugeId),
     alertsBySiteId,
-    alertsFetchedAt,
+    alertsConfirmedAt,
   };
 }
 
@@ -71,12 +71,12 @@ export function assessSite(
   const readings = listSiteReadings(site, index);
   const reading = threshold ? findReading(site, threshold.measure, index) : (readings[0] ?? null);
   const alerts = listSiteAlerts(site, index);
-  const { alertsFetchedAt } = index;
+  const { alertsConfirmedAt } = index;
 
   return {
     site,
     activity,
-    result: computeRating({ threshold, reading, alerts, alertsFetchedAt, now }),
+    result: computeRating({ threshold, reading, alerts, alertsConfirmedAt, now }),
     warnings: listWarnings({ siteKind: site.kind, readings, alerts, now }),
     threshold,
     reading,

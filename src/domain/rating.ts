@@ -21,7 +21,7 @@ export interface RatingInput {
   /** The site's alerts, active or not. */
   alerts: readonly Alert[];
   /** When the server last confirmed `alerts`; null if it never did. */
-  alertsFetchedAt: number | null;
+  alertsConfirmedAt: number | null;
   now: number;
 }
 
@@ -69,6 +69,9 @@ function hasActiveAlert({ alerts, now }: RatingInput, type: AlertType): boolean 
   return alerts.some((alert) => alert.type === type && isAlertActive(alert, now));
 }
 
-function areAlertsCurrent({ alertsFetchedAt, now }: RatingInput): boolean {
-  return alertsFetchedAt !== null && now - alertsFetchedAt <= EXPIRY_AGE_MS;
+export function areAlertsCurrent({
+  alertsConfirmedAt,
+  now,
+}: Pick<RatingInput, 'alertsConfirmedAt' | 'now'>): boolean {
+  return alertsConfirmedAt !== null && now - alertsConfirmedAt <= EXPIRY_AGE_MS;
 }

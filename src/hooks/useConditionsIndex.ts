@@ -2,7 +2,7 @@ import { memoizeOne } from 'memoize-one';
 
 import { buildConditionsIndex, type ConditionsIndex } from '@/domain/assessment';
 
-import { useFetchedAt, useLaunchItems } from './useLaunchData';
+import { useConfirmedAt, useLaunchItems } from './useLaunchData';
 
 // Memoised at module level, so that all components share one index.
 const getConditionsIndex = memoizeOne(buildConditionsIndex);
@@ -12,6 +12,6 @@ export function useConditionsIndex(): ConditionsIndex {
     useLaunchItems('thresholds'),
     useLaunchItems('latestReadings'),
     useLaunchItems('alerts'),
-    useFetchedAt('alerts'),
+    useConfirmedAt('alerts'),
   );
 }

@@ -5,7 +5,12 @@ import { useStore } from 'zustand';
 import type { LaunchItems, LaunchResource } from '@/api/launchSchemas';
 import type { Site } from '@/api/types';
 import { selectIsOffline, useConnectionStore } from '@/stores/connectionStore';
-import { launchStores, type CachedList } from '@/stores/launchStores';
+import {
+  launchStores,
+  selectConfirmedAt,
+  useConfirmationStore,
+  type CachedList,
+} from '@/stores/launchStores';
 
 /** `ready` as soon as a list is cached, whatever later refreshes do. */
 export type LoadStatus = 'loading' | 'failed' | 'ready';
@@ -16,14 +21,16 @@ export function useLaunchItems<Name extends LaunchResource>(name: Name): LaunchI
   return useStore(launchStores[name], (list: CachedList<LaunchItems[Name]>) => list.items);
 }
 
-export function useFetchedAt(name: LaunchResource): number | null {
-  return useStore(launchStores[name], (list) => list.fetchedAt);
+/** Returns when the server last sent or confirmed the cached list; null if it never did. */
+export function useConfirmedAt(name: LaunchResource): number | null {
+  const confirmation = useConfirmationStore((confirmations) => confirmations[name]);
+  return useStore(launchStores[name], (list) => selectConfirmedAt(list, confirmation));
 }
 
 export function useLoadStatus(name: LaunchResource): LoadStatus {
-  const fetchedAt = useFetchedAt(name);
+  const isCached = useStore(launchStores[name], ({ fetchedAt }) => fetchedAt !== null);
   const hasFailed = useConnectionStore(({ failedResources }) => failedResources.includes(name));
-  if (fetchedAt !== null) return 'ready';
+  if (isCached) return 'ready';
   return hasFailed ? 'failed' : 'loading';
 }
 
@@ -31,13 +38,13 @@ export function useSitesById(): ReadonlyMap<string, Site> {
   return indexSites(useLaunchItems('sites'));
 }
 
-/** Returns the fetch time of the oldest cached list that ratings depend on. */
+/** Returns the confirmation time of the oldest cached list that ratings depend on. */
 export function useLastSyncAt(): number | null {
   const fetchTimes = [
-    useFetchedAt('sites'),
-    useFetchedAt('thresholds'),
-    useFetchedAt('latestReadings'),
-    useFetchedAt('alerts'),
+    useConfirmedAt('sites'),
+    useConfirmedAt('thresholds'),
+    useConfirmedAt('latestReadings'),
+    useConfirmedAt('alerts'),
   ];
   return min(fetchTimes, (time) => time) ?? null;
 }

@@ -53,11 +53,11 @@ export function useSiteResource<Data>(
     if (id !== null) await cache.reloadEntry(siteApi, id);
   }, [cache, siteApi, id]);
 
-  // `now` changes on each clock tick and on each response to a launch request.
+  // `now` and `isOffline` run it again on each clock tick and when the connection returns.
   useEffect(() => {
     if (!isFocused || id === null || maxAgeMs === null) return;
     void cache.refreshEntry(siteApi, id, maxAgeMs);
-  }, [cache, siteApi, id, maxAgeMs, isFocused, now]);
+  }, [cache, siteApi, id, maxAgeMs, isFocused, isOffline, now]);
 
   // Offline, the banner and the launch data's snackbar already report the failure.
   const shouldOfferRetry = isFocused && !isOffline && data !== null && error !== null;

@@ -3,19 +3,21 @@ import { getLocales } from 'expo-localization';
 import { listAlertAnnouncements, recordAlerts } from '@/domain/alertWatch';
 import { isPracticableNow } from '@/domain/assessment';
 import { recordRating, shouldAnnounceGood } from '@/domain/ratingWatch';
+import { SECOND_MS } from '@/domain/time';
 import { i18n } from '@/locales/i18n';
 import { resolveLanguage } from '@/locales/resolveLanguage';
 import type { NotificationService } from '@/services/notifications';
 import type { Services } from '@/services/services';
 import { getProfile, hasNotificationsEnabled } from '@/stores/accountStore';
 import { getCurrentTime } from '@/stores/clockStore';
-import { useConnectionStore } from '@/stores/connectionStore';
+import { selectIsOffline, useConnectionStore } from '@/stores/connectionStore';
 import { hydrateStores } from '@/stores/hydrateStores';
-import { LAUNCH_RESOURCES, launchStores } from '@/stores/launchStores';
+import { getConfirmedAt, LAUNCH_RESOURCES, launchStores } from '@/stores/launchStores';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { findRatingWatch, useWatchStore } from '@/stores/watchStore';
 import { syncAccount } from '@/sync/account/syncAccount';
 import { refreshResource } from '@/sync/refreshResource';
+import { waitForDuration } from '@/utils/waitForDuration';
 
 import {
   buildAlertNotification,
@@ -27,42 +29,67 @@ import { assessFavourites, reconcileWatches } from './watches';
 
 type CheckServices = Pick<Services, 'accountApi' | 'launchApi' | 'notifications' | 'tokenStorage'>;
 
+/** iOS ends the task after about 30 seconds, so alerts do not wait for other calls to time out. */
+const MAX_SECONDARY_WAIT_MS = 5 * SECOND_MS;
+const SECONDARY_RESOURCES = LAUNCH_RESOURCES.filter((name) => name !== 'alerts');
+
 /** Refreshes the cache and notifies what changed on the favourites. Needs no mounted component. */
 export async function runBackgroundCheck(services: CheckServices): Promise<void> {
-  const { launchApi, notifications } = services;
   await hydrateStores();
   if (!hasNotificationsEnabled(getProfile())) return;
   await i18n.changeLanguage(resolveLanguage(useSettingsStore.getState().language, getLocales()));
 
-  await syncAccount(services);
+  const accountSync = syncAccount(services);
+  await Promise.race([accountSync, waitForDuration(MAX_SECONDARY_WAIT_MS)]);
   reconcileWatches();
-  const profile = getProfile();
-  if (profile === null) {
-    // The user would otherwise take the absence of notifications for an absence of alerts.
-    await notifications.showNotification(buildSignedOutNotification());
-    return;
-  }
+  if (getProfile() !== null) await refreshAndNotify(services);
 
-  await Promise.all(LAUNCH_RESOURCES.map((name) => refreshResource(launchApi, name)));
-  if (profile.notifyFavourites) await notifyAlerts(notifications);
+  await accountSync;
+  if (getProfile() === null) {
+    // The user would otherwise take the absence of notifications for an absence of alerts.
+    await services.notifications.showNotification(buildSignedOutNotification());
+  }
+}
+
+async function refreshAndNotify({ launchApi, notifications }: CheckServices): Promise<void> {
+  const alertsRefresh = refreshResource(launchApi, 'alerts');
+  const secondaryRefresh = Promise.all(
+    SECONDARY_RESOURCES.map((name) => refreshResource(launchApi, name)),
+  );
+
+  await Promise.race([secondaryRefresh, waitForDuration(MAX_SECONDARY_WAIT_MS)]);
+  await alertsRefresh;
+  if (getProfile()?.notifyFavourites) await notifyAlerts(notifications);
+
+  await secondaryRefresh;
+  if (!getProfile()?.notifyPracticable) return;
+  await cancelOutdatedGoodNotifications(notifications);
   // A rating computed from a partly refreshed cache could be a false GOOD.
-  const isCacheCurrent = useConnectionStore.getState().failedResources.length === 0;
-  if (profile.notifyPracticable && isCacheCurrent) await notifyGoodRatings(notifications);
+  if (!selectIsOffline(useConnectionStore.getState())) await notifyGoodRatings(notifications);
 }
 
 async function notifyAlerts(notifications: NotificationService): Promise<void> {
-  const { items: alerts, fetchedAt } = launchStores.alerts.getState();
-  if (fetchedAt === null) return;
+  const alerts = launchStores.alerts.getState().items;
+  const confirmedAt = getConfirmedAt('alerts');
+  if (confirmedAt === null) return;
   const now = getCurrentTime();
-  const { alertWatches } = useWatchStore.getState();
+  const announcements = listAlertAnnouncements(alerts, useWatchStore.getState().alertWatches, now);
 
-  for (const announcement of listAlertAnnouncements(alerts, alertWatches, now)) {
+  for (const announcement of announcements) {
     await notifications.showNotification(buildAlertNotification(announcement, now));
   }
   // Awaits the write to storage, because the system may suspend the app once the task returns.
-  await useWatchStore.setState({
-    alertWatches: alertWatches.map((watch) => recordAlerts(watch, alerts, fetchedAt)),
-  });
+  await useWatchStore.setState(({ alertWatches }) => ({
+    alertWatches: alertWatches.map((watch) => recordAlerts(watch, alerts, confirmedAt)),
+  }));
+}
+
+async function cancelOutdatedGoodNotifications(notifications: NotificationService): Promise<void> {
+  for (const assessment of assessFavourites(getCurrentTime())) {
+    if (!isPracticableNow(assessment)) {
+      await notifications.cancelNotification(buildGoodNotificationId(assessment.site.id));
+    }
+  }
 }
 
 async function notifyGoodRatings(notifications: NotificationService): Promise<void> {
@@ -72,9 +99,6 @@ async function notifyGoodRatings(notifications: NotificationService): Promise<vo
     const watch = findRatingWatch(assessment.site.id);
     if (shouldAnnounceGood(watch, assessment, now)) {
       await notifications.showNotification(buildGoodNotification(assessment));
-    } else if (!isPracticableNow(assessment)) {
-      // An earlier notification must not stay visible once it is no longer true.
-      await notifications.cancelNotification(buildGoodNotificationId(assessment.site.id));
     }
     ratingWatches.push(recordRating(watch, assessment, now));
   }

@@ -1,11 +1,11 @@
 import { offersActivity, resolveSelectedActivity } from '@/domain/activities';
-import { recordAlerts, type AlertWatch } from '@/domain/alertWatch';
+import { startAlertWatch, type AlertWatch } from '@/domain/alertWatch';
 import { assessSite, buildConditionsIndex, type SiteAssessment } from '@/domain/assessment';
 import { recordRating, type RatingWatch } from '@/domain/ratingWatch';
 import { getProfile, useAccountStore } from '@/stores/accountStore';
 import { getCurrentTime } from '@/stores/clockStore';
 import { getFavouriteSiteIds, useFavouritesStore } from '@/stores/favouritesStore';
-import { launchStores } from '@/stores/launchStores';
+import { getConfirmedAt, launchStores } from '@/stores/launchStores';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { findRatingWatch, useWatchStore } from '@/stores/watchStore';
 
@@ -45,7 +45,7 @@ export function assessFavourites(now: number): SiteAssessment[] {
     thresholds.getState().items,
     latestReadings.getState().items,
     alerts.getState().items,
-    alerts.getState().fetchedAt,
+    getConfirmedAt('alerts'),
   );
   const favouriteSiteIds = new Set(getFavouriteSiteIds());
   return sites
@@ -56,12 +56,13 @@ export function assessFavourites(now: number): SiteAssessment[] {
 
 function listAlertWatches(alertsEnabledAt: number, now: number): AlertWatch[] {
   const { alertWatches } = useWatchStore.getState();
-  const { items: alerts, fetchedAt } = launchStores.alerts.getState();
+  const alerts = launchStores.alerts.getState().items;
+  const fetchedAt = getConfirmedAt('alerts') ?? 0;
   return useFavouritesStore.getState().favourites.map(({ siteId, addedAt }) => {
     // `addedAt` can come from another device, whose clock may be ahead.
     const startedAt = Math.min(now, Math.max(alertsEnabledAt, Date.parse(addedAt)));
     const existingWatch = alertWatches.find((watch) => watch.siteId === siteId);
-    return existingWatch ?? recordAlerts({ siteId, startedAt }, alerts, fetchedAt ?? 0);
+    return existingWatch ?? startAlertWatch({ siteId, startedAt }, alerts, fetchedAt);
   });
 }
 

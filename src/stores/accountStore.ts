@@ -4,11 +4,13 @@ import { create } from 'zustand';
 import { profileSchema } from '@/api/accountApi';
 import type { UserProfile } from '@/api/types';
 
-import { createPersistedStore } from './createPersistedStore';
+import { createPersistedStore, hasReadFailed } from './createPersistedStore';
+
+const STORE_NAME = 'account';
 
 /** `profile` is null when signed out. The session token is in `TokenStorage`, never here. */
 export const useAccountStore = createPersistedStore<{ profile: UserProfile | null }>({
-  name: 'account',
+  name: STORE_NAME,
   version: 1,
   schema: z.object({ profile: profileSchema.nullable() }),
   initialState: { profile: null },
@@ -22,6 +24,11 @@ export function useProfile(): UserProfile | null {
 
 export function getProfile(): UserProfile | null {
   return useAccountStore.getState().profile;
+}
+
+/** False while the stored profile is unreadable, although `getProfile` then returns null. */
+export function isSignedOut(): boolean {
+  return getProfile() === null && !hasReadFailed(STORE_NAME);
 }
 
 export function setProfile(profile: UserProfile | null): void {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { create } from 'zustand';
 
-import { correctDeviceTime, type ClockSample } from '@/domain/clock';
+import { correctEstimate, estimateServerTime, type ClockSample } from '@/domain/clock';
 
 import { createPersistedStore } from './createPersistedStore';
 
@@ -12,20 +12,29 @@ export const useClockSampleStore = createPersistedStore<{ sample: ClockSample | 
     sample: z.object({ serverTime: z.number(), deviceTime: z.number() }).nullable(),
   }),
   initialState: { sample: null },
+  isCache: true,
 });
 
 /** The one `now` that every rating and age on screen is computed from. */
 export const useClockStore = create(() => ({ now: Date.now() }));
 
 export function getCurrentTime(): number {
-  return correctDeviceTime(Date.now(), useClockSampleStore.getState().sample);
+  return estimateServerTime(Date.now(), useClockSampleStore.getState().sample);
 }
 
 export function updateClock(): void {
-  useClockStore.setState({ now: getCurrentTime() });
+  setCurrentTime(getCurrentTime());
 }
 
-export function recordServerTime(serverTime: number): void {
-  useClockSampleStore.setState({ sample: { serverTime, deviceTime: Date.now() } });
-  updateClock();
+/** Changes the clock only if it disagrees with the Date header, since every rating renders again. */
+export function recordServerTime(headerTime: number, roundTripMs: number): void {
+  const estimate = getCurrentTime();
+  const correctedTime = correctEstimate(estimate, headerTime, roundTripMs);
+  if (correctedTime !== estimate) setCurrentTime(correctedTime);
+}
+
+function setCurrentTime(now: number): void {
+  // With a recent sample, little time is lost if the device clock is then set back.
+  useClockSampleStore.setState({ sample: { serverTime: now, deviceTime: Date.now() } });
+  useClockStore.setState({ now });
 }

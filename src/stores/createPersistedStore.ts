@@ -18,16 +18,12 @@ interface PersistedStoreOptions<State> {
   version: number;
   schema: z.ZodType<State>;
   initialState: State;
+  /** True if the server can send the state again, so that it may replace an unreadable entry. */
+  isCache?: boolean;
 }
 
-const deviceStorage: StateStorage = {
-  getItem: (key) => AsyncStorage.getItem(key),
-  removeItem: (key) => AsyncStorage.removeItem(key),
-  setItem: (key, value) =>
-    AsyncStorage.setItem(key, value).catch(() =>
-      showSnackbar({ message: i18n.t('common.storageFailed') }),
-    ),
-};
+/** The keys whose last read failed. Their entries may be intact. */
+const unreadableKeys = new Set<string>();
 
 /**
  * Creates a store with an AsyncStorage key of its own, so that a corrupt entry resets only
@@ -38,14 +34,48 @@ export function createPersistedStore<State>({
   version,
   schema,
   initialState,
+  isCache = false,
 }: PersistedStoreOptions<State>): PersistedStore<State> {
   return create<State>()(
     persist<State, [], [], unknown>(() => initialState, {
-      name: `limni.${name}`,
+      name: buildKey(name),
       version,
-      storage: createJSONStorage(() => deviceStorage),
+      storage: createJSONStorage(() => createDeviceStorage(isCache)),
       skipHydration: true,
       merge: (storedState, currentState) => schema.safeParse(storedState).data ?? currentState,
     }),
   );
+}
+
+/** True if the store called `name` holds its initial state only because the read failed. */
+export function hasReadFailed(name: string): boolean {
+  return unreadableKeys.has(buildKey(name));
+}
+
+function buildKey(name: string): string {
+  return `limni.${name}`;
+}
+
+function createDeviceStorage(isCache: boolean): StateStorage {
+  return {
+    async getItem(key) {
+      try {
+        const value = await AsyncStorage.getItem(key);
+        unreadableKeys.delete(key);
+        return value;
+      } catch (error) {
+        unreadableKeys.add(key);
+        throw error;
+      }
+    },
+    async setItem(key, value) {
+      if (unreadableKeys.has(key) && !isCache) reportFailedWrite();
+      else await AsyncStorage.setItem(key, value).catch(reportFailedWrite);
+    },
+    removeItem: (key) => AsyncStorage.removeItem(key),
+  };
+}
+
+function reportFailedWrite(): void {
+  showSnackbar({ message: i18n.t('common.storageFailed') });
 }

@@ -16,33 +16,52 @@ import { getCurrentTime } from './clockStore';
 import { createPersistedStore } from './createPersistedStore';
 import { launchStores } from './launchStores';
 
+/** The changes of one write. A retry has the same key, so the server applies them only once. */
+export interface ChangeBatch {
+  idempotencyKey: string;
+  changes: FavouriteChange[];
+}
+
 interface FavouritesState {
-  /** In the user's order, with `pendingChanges` already applied. */
+  /** In the user's order, with `unconfirmedBatch` and `pendingChanges` already applied. */
   favourites: FavouriteEntry[];
-  /** The changes that the server has not confirmed. */
+  /** The changes that were sent with no response so far. The server may have applied them. */
+  unconfirmedBatch: ChangeBatch | null;
+  /** The changes that have not been sent. */
   pendingChanges: FavouriteChange[];
-  /** The user whom `pendingChanges` are for. It outlives the session. */
+  /** The user whom the changes are for. It outlives the session. */
   ownerId: string | null;
   /** The additions that a merge dropped, until the user dismisses the notice about them. */
   overflowSiteIds: string[];
 }
 
-const changeSchema = z.discriminatedUnion('type', [
-  favouriteEntrySchema.extend({ type: z.literal('ADD') }),
-  z.object({ type: z.literal('REMOVE'), siteId: z.string() }),
-  z.object({ type: z.literal('REORDER'), siteIds: z.array(z.string()) }),
-]);
+const changesSchema = z.array(
+  z.discriminatedUnion('type', [
+    favouriteEntrySchema.extend({ type: z.literal('ADD') }),
+    z.object({ type: z.literal('REMOVE'), siteId: z.string() }),
+    z.object({ type: z.literal('REORDER'), siteIds: z.array(z.string()) }),
+  ]),
+);
+const batchSchema = z.object({ idempotencyKey: z.string(), changes: changesSchema });
 
 export const useFavouritesStore = createPersistedStore<FavouritesState>({
   name: 'favourites',
   version: 1,
+  // With `catch`, an invalid sync field does not discard the favourites.
   schema: z.object({
     favourites: z.array(favouriteEntrySchema),
-    pendingChanges: z.array(changeSchema).default([]),
-    ownerId: z.string().nullable().default(null),
-    overflowSiteIds: z.array(z.string()).default([]),
+    unconfirmedBatch: batchSchema.nullable().catch(null),
+    pendingChanges: changesSchema.catch([]),
+    ownerId: z.string().nullable().catch(null),
+    overflowSiteIds: z.array(z.string()).catch([]),
   }),
-  initialState: { favourites: [], pendingChanges: [], ownerId: null, overflowSiteIds: [] },
+  initialState: {
+    favourites: [],
+    unconfirmedBatch: null,
+    pendingChanges: [],
+    ownerId: null,
+    overflowSiteIds: [],
+  },
 });
 
 export function selectFavouriteSiteIds({ favourites }: FavouritesState): string[] {
@@ -66,7 +85,9 @@ export function isSiteDeleted(siteId: string): boolean {
 
 /** Returns false, and changes nothing, if the list already has `MAX_FAVOURITES` sites. */
 export function addFavourite(siteId: string): boolean {
-  const favouriteCount = getFavouriteSiteIds().filter((id) => !isSiteDeleted(id)).length;
+  const siteIds = getFavouriteSiteIds();
+  if (siteIds.includes(siteId)) return true;
+  const favouriteCount = siteIds.filter((id) => !isSiteDeleted(id)).length;
   if (favouriteCount >= MAX_FAVOURITES) return false;
   recordChange({ type: 'ADD', siteId, addedAt: new Date(getCurrentTime()).toISOString() });
   return true;
@@ -87,22 +108,31 @@ export function reorderFavourites(siteIds: string[]): void {
 export function setFavouritesOwner(userId: string): void {
   const { ownerId, favourites } = useFavouritesStore.getState();
   if (ownerId === userId) return;
-  useFavouritesStore.setState({ ownerId: userId, pendingChanges: buildAdditions(favourites) });
+  useFavouritesStore.setState({
+    ownerId: userId,
+    unconfirmedBatch: null,
+    pendingChanges: buildAdditions(favourites),
+  });
 }
 
-/** Adopts the server's list. Changes made since `sentChanges` was read stay pending. */
-export function confirmChanges(
-  sentChanges: readonly FavouriteChange[],
-  merge: FavouritesMerge,
-): void {
-  useFavouritesStore.setState((state) => {
-    const pendingChanges = state.pendingChanges.filter((change) => !sentChanges.includes(change));
-    return {
-      favourites: applyChanges(merge.favourites, pendingChanges),
-      pendingChanges,
-      overflowSiteIds: [...new Set([...state.overflowSiteIds, ...merge.overflowSiteIds])],
-    };
-  });
+/** Returns the unconfirmed batch, or else a new one of the pending changes, or else null. */
+export async function prepareBatch(): Promise<ChangeBatch | null> {
+  const { unconfirmedBatch, pendingChanges } = useFavouritesStore.getState();
+  if (unconfirmedBatch !== null || pendingChanges.length === 0) return unconfirmedBatch;
+  // The key is no secret, and has to be unique only among one user's writes.
+  const batch = { idempotencyKey: `${Date.now()}-${Math.random()}`, changes: pendingChanges };
+  // Awaits the write to storage, so that the key survives if the app ends during the request.
+  await useFavouritesStore.setState({ unconfirmedBatch: batch, pendingChanges: [] });
+  return batch;
+}
+
+/** Adopts the server's list, which includes the batch. Later changes stay pending. */
+export function adoptServerFavourites(merge: FavouritesMerge): void {
+  useFavouritesStore.setState(({ pendingChanges, overflowSiteIds }) => ({
+    favourites: applyChanges(merge.favourites, pendingChanges),
+    unconfirmedBatch: null,
+    overflowSiteIds: [...new Set([...overflowSiteIds, ...merge.overflowSiteIds])],
+  }));
 }
 
 export function dismissOverflow(): void {

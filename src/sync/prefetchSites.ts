@@ -4,6 +4,7 @@ import type { SiteApi } from '@/api/siteApi';
 import type { Site } from '@/api/types';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { weatherCache, weekHistoryCache } from '@/stores/siteCache/siteCaches';
+import { waitForDuration } from '@/utils/waitForDuration';
 
 const HISTORY_MAX_AGE_MS = 30 * MINUTE_MS;
 const WEATHER_MAX_AGE_MS = 3 * HOUR_MS;
@@ -33,7 +34,7 @@ export async function prefetchSites(
     if (error === 'UNREACHABLE') return;
     // Weather entries come last, and a server without weather refuses all of them.
     if (error === 'FEATURE_DISABLED') break;
-    await new Promise((resolve) => setTimeout(resolve, REQUEST_INTERVAL_MS));
+    await waitForDuration(REQUEST_INTERVAL_MS);
   }
 
   for (const { accessPlanUrl } of sites) {

@@ -36,8 +36,13 @@ export function startForegroundSync({ launchApi, liveUpdates, network }: SyncSer
     }
   }
 
+  function retryFailedResources(): void {
+    void refreshResources(useConnectionStore.getState().failedResources);
+  }
+
   function handleNetworkChange(isConnected: boolean): void {
-    if (isConnected) void refreshResources();
+    // The system also reports changes that leave the phone connected.
+    if (isConnected) retryFailedResources();
     else useConnectionStore.setState({ failedResources: LAUNCH_RESOURCES });
   }
 
@@ -46,10 +51,7 @@ export function startForegroundSync({ launchApi, liveUpdates, network }: SyncSer
   const intervals = [
     setInterval(updateClock, CLOCK_INTERVAL_MS),
     setInterval(() => refreshResources(), POLL_INTERVAL_MS),
-    setInterval(
-      () => refreshResources(useConnectionStore.getState().failedResources),
-      RETRY_INTERVAL_MS,
-    ),
+    setInterval(retryFailedResources, RETRY_INTERVAL_MS),
   ];
   const unsubscribeFromNetwork = network.subscribe(handleNetworkChange);
   const closeSocket = liveUpdates.subscribe({

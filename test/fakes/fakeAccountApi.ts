@@ -28,6 +28,7 @@ export function buildFavourites(siteIds: string[]) {
 /** Serves one account. Assign to `server.siteIds` to act as another device. */
 export function createFakeAccountApi({ siteIds = [], profile = buildProfile() } = {}) {
   const server = { siteIds, profile };
+  const appliedKeys = new Set();
   const getEtag = () => `W/"${server.siteIds}"`;
   const getList = () => ({ favourites: buildFavourites(server.siteIds), etag: getEtag() });
 
@@ -46,8 +47,10 @@ export function createFakeAccountApi({ siteIds = [], profile = buildProfile() } 
     }),
     deleteAccount: jest.fn(async () => {}),
     fetchFavourites: jest.fn(async () => getList()),
-    replaceFavourites: jest.fn(async (_token, { favourites, etag }) => {
+    replaceFavourites: jest.fn(async (_token, { favourites, etag }, idempotencyKey) => {
+      if (appliedKeys.has(idempotencyKey)) return getList();
       if (etag !== getEtag()) throw buildApiError('PRECONDITION_FAILED');
+      appliedKeys.add(idempotencyKey);
       server.siteIds = favourites.map(({ siteId }) => siteId);
       return getList();
     }),

@@ -5,7 +5,7 @@ export function createFakeLaunchApi(data: Partial<LaunchData> = {}) {
   return {
     fetchResource: jest.fn(async (name, etag) => ({
       items: data[name] ?? null,
-      etag: data[name] ? 'W/"served"' : etag,
+      etag: data[name] ? `W/"${JSON.stringify(data[name])}"` : etag,
       serverTime: null,
     })),
   };

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
+import { i18n } from '@/locales/i18n';
 import { launchStores } from '@/stores/launchStores';
 import { updateSettings, useSettingsStore } from '@/stores/settingsStore';
 import { buildAlert, buildReading, buildTimestamp, NOW } from '@test/factories';
@@ -94,6 +95,23 @@ describe('cached data', () => {
     expect(queryMarker('No recent data')).toBeOnTheScreen();
   });
 
+  it('regains its rating within a minute of the end of a closure', async () => {
+    cacheLaunchData({ alerts: [buildAlert({ type: 'CLOSURE', endsAt: buildTimestamp(0.001) })] });
+    await renderApp({ launchApi: createFailingLaunchApi() });
+
+    await advanceTime(MINUTE_MS);
+
+    expect(queryMarker('Good')).toBeOnTheScreen();
+  });
+
+  it('gives no GOOD rating once the alerts entry is dropped', async () => {
+    launchStores.alerts.setState(launchStores.alerts.getInitialState());
+
+    await renderApp({ launchApi: createFailingLaunchApi() });
+
+    expect(queryMarker(i18n.t('conditions.reason.ALERTS_UNAVAILABLE'))).toBeOnTheScreen();
+  });
+
   it('is rated again at once on return to the foreground', async () => {
     cacheLaunchData({ alerts: [buildAlert({ type: 'CLOSURE', startsAt: buildTimestamp(1) })] });
     await renderApp({ launchApi: createFailingLaunchApi() });
@@ -103,6 +121,34 @@ describe('cached data', () => {
     await setAppState('active');
 
     expect(queryMarker('Not practicable')).toBeOnTheScreen();
+  });
+});
+
+describe('device clock', () => {
+  function createDatedLaunchApi() {
+    return {
+      fetchResource: jest.fn(async (_name, etag) => ({ items: null, etag, serverTime: NOW })),
+    };
+  }
+
+  it('does not end a closure early when it is ahead', async () => {
+    cacheLaunchData({ alerts: [buildAlert({ type: 'CLOSURE', endsAt: buildTimestamp(1) })] });
+    jest.setSystemTime(NOW + 2 * HOUR_MS);
+
+    await renderApp({ launchApi: createDatedLaunchApi() });
+
+    expect(queryMarker('Not practicable')).toBeOnTheScreen();
+  });
+
+  it('does not stop a reading from ageing when it is set back offline', async () => {
+    cacheLaunchData({ latestReadings: [buildReading({ observedAt: buildTimestamp(-5.98) })] });
+    const { launchApi } = await renderApp({ launchApi: createDatedLaunchApi() });
+    launchApi.fetchResource.mockRejectedValue(new Error('Network Error'));
+    jest.setSystemTime(NOW - 5 * HOUR_MS);
+
+    await advanceTime(3 * MINUTE_MS);
+
+    expect(queryMarker('No recent data')).toBeOnTheScreen();
   });
 });
 

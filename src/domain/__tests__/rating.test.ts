@@ -15,7 +15,7 @@ function buildInput(overrides = {}) {
     threshold: buildThreshold(),
     reading: buildReading(),
     alerts: [],
-    alertsFetchedAt: NOW,
+    alertsConfirmedAt: NOW,
     now: NOW,
     ...overrides,
   };
@@ -120,14 +120,14 @@ describe('alerts', () => {
   it.each([
     ['never loaded', null],
     ['last loaded over 6 hours ago', NOW - 7 * HOUR_MS],
-  ])('never returns GOOD when alerts were %s', (_description, alertsFetchedAt) => {
-    const result = computeRating(buildInput({ alertsFetchedAt }));
+  ])('never returns GOOD when alerts were %s', (_description, alertsConfirmedAt) => {
+    const result = computeRating(buildInput({ alertsConfirmedAt }));
 
     expect(result).toMatchObject({ rating: 'UNKNOWN', reason: 'ALERTS_UNAVAILABLE' });
   });
 
   it('still returns NOT_PRACTICABLE when alerts were never loaded', () => {
-    const input = buildInput({ alertsFetchedAt: null, reading: buildReading({ value: 200 }) });
+    const input = buildInput({ alertsConfirmedAt: null, reading: buildReading({ value: 200 }) });
 
     expect(computeRating(input).rating).toBe('NOT_PRACTICABLE');
   });

@@ -1,13 +1,13 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
+import { HOUR_MS, SECOND_MS } from '@/domain/time';
 import { addFavourite } from '@/stores/favouritesStore';
 import { updateSettings } from '@/stores/settingsStore';
 import { updateProfile } from '@/sync/account/accountActions';
 import { signInAndSync } from '@test/account';
-import { buildAlert, buildReading, buildSite, buildTimestamp } from '@test/factories';
+import { buildAlert, buildReading, buildSite, buildTimestamp, NOW } from '@test/factories';
 import { createFakeAccountApi } from '@test/fakes/fakeAccountApi';
 import { createFakeLaunchApi } from '@test/fakes/fakeLaunchApi';
 import { cacheLaunchData } from '@test/launchData';
+import { restartProcess } from '@test/restartProcess';
 import { buildApiError } from '@test/siteFactories';
 
 import { startWatchReconciliation } from '../watches';
@@ -27,12 +27,22 @@ afterEach(() => stopWatchReconciliation());
 
 /** Runs the check as the system does with the app closed: new modules, and only device storage. */
 function runCheck(data = {}, launchApi = createFakeLaunchApi(data)) {
-  const deviceStorage = AsyncStorage;
-  jest.resetModules();
-  jest.doMock('@react-native-async-storage/async-storage', () => deviceStorage);
+  restartProcess();
   const { runBackgroundCheck } = jest.requireActual('../runBackgroundCheck');
   return runBackgroundCheck({ ...services, launchApi });
 }
+
+/** Serves `data`, except that `handleRequest` answers the requests for `resourceName`. */
+function createPartialLaunchApi(data, resourceName, handleRequest) {
+  const { fetchResource } = createFakeLaunchApi(data);
+  return {
+    fetchResource: (name, etag) =>
+      name === resourceName ? handleRequest() : fetchResource(name, etag),
+  };
+}
+
+const failRequest = () => Promise.reject(new Error('Network Error'));
+const stallRequest = () => new Promise(() => {});
 
 function listNotifications() {
   return services.notifications.showNotification.mock.calls.flat();
@@ -104,6 +114,27 @@ describe('with alert notifications on', () => {
     expect(listNotifications()).toMatchObject([{ link: 'limni://sites/site-2' }]);
   });
 
+  it('notifies an alert that was cached before the star from another device arrived', async () => {
+    const alerts = [buildAlert({ siteIds: ['site-2'], publishedAt: buildTimestamp(0.5) })];
+    services.accountApi.server.siteIds.push('site-2');
+    services.accountApi.fetchFavourites.mockImplementationOnce(failRequest);
+    jest.setSystemTime(NOW + HOUR_MS);
+    await runCheck({ alerts });
+
+    await runCheck({ alerts });
+
+    expect(listNotifications()).toMatchObject([{ link: 'limni://sites/site-2' }]);
+  });
+
+  it('notifies within 10 seconds when the account and the sites do not answer', async () => {
+    services.accountApi.fetchFavourites.mockImplementation(stallRequest);
+
+    void runCheck({}, createPartialLaunchApi({ alerts: [buildAlert()] }, 'sites', stallRequest));
+    await jest.advanceTimersByTimeAsync(10 * SECOND_MS);
+
+    expect(listNotifications()).toMatchObject([{ link: 'limni://sites/site-1' }]);
+  });
+
   it('uses the stored language', async () => {
     updateSettings({ language: 'fr' });
 
@@ -146,12 +177,7 @@ describe('with GOOD notifications on', () => {
   });
 
   it('does not notify when the alerts could not be refreshed', async () => {
-    const { fetchResource } = createFakeLaunchApi(goodData);
-
-    await runCheck(goodData, {
-      fetchResource: (name, etag) =>
-        name === 'alerts' ? Promise.reject(new Error('Timeout')) : fetchResource(name, etag),
-    });
+    await runCheck({}, createPartialLaunchApi(goodData, 'alerts', failRequest));
 
     expect(listNotifications()).toEqual([]);
   });
@@ -160,6 +186,17 @@ describe('with GOOD notifications on', () => {
     await runCheck(goodData);
 
     await runCheck({ alerts: [buildAlert({ type: 'CLOSURE' })] });
+
+    expect(services.notifications.cancelNotification).toHaveBeenCalledWith(
+      listNotifications()[0].id,
+    );
+  });
+
+  it('cancels the notification for a closure although another request fails', async () => {
+    const alerts = [buildAlert({ type: 'CLOSURE' })];
+    await runCheck(goodData);
+
+    await runCheck({}, createPartialLaunchApi({ alerts }, 'sites', failRequest));
 
     expect(services.notifications.cancelNotification).toHaveBeenCalledWith(
       listNotifications()[0].id,

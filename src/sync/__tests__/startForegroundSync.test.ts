@@ -58,9 +58,17 @@ it('fetches everything when the socket reconnects', async () => {
 });
 
 it('fetches everything when the network returns', async () => {
+  services.network.emit(false);
+
   services.network.emit(true);
 
   expect(await listRequestsWithin(0)).toEqual(LAUNCH_RESOURCES);
+});
+
+it('fetches nothing for a network event while it is online', async () => {
+  services.network.emit(true);
+
+  expect(await listRequestsWithin(0)).toEqual([]);
 });
 
 it('is offline as soon as the network is lost', () => {

@@ -1,6 +1,6 @@
-import { getProfile, useAccountSyncStore } from '@/stores/accountStore';
+import { getProfile, isSignedOut, useAccountSyncStore } from '@/stores/accountStore';
 import { useFavouritesStore } from '@/stores/favouritesStore';
-import { launchStores } from '@/stores/launchStores';
+import { useConfirmationStore } from '@/stores/launchStores';
 
 import { enqueueOperation } from './accountQueue';
 import {
@@ -21,7 +21,8 @@ export function syncAccount(services: AccountServices): Promise<void> {
   queuedSync ??= enqueueOperation(async () => {
     queuedSync = null;
     try {
-      await (getProfile() === null ? revokeStoredToken(services) : syncUserData(services));
+      if (getProfile() !== null) await syncUserData(services);
+      else if (isSignedOut()) await revokeStoredToken(services);
       useAccountSyncStore.setState({ hasFailed: false });
     } catch {
       useAccountSyncStore.setState({ hasFailed: true });
@@ -37,7 +38,9 @@ export function startAccountSync(services: AccountServices): () => void {
     if (pendingChanges.length > 0 && getProfile() !== null) void syncAccount(services);
   });
   // The sites are refreshed on foregrounding, on reconnection, on request and every 5 minutes.
-  const unsubscribeFromSites = launchStores.sites.subscribe(() => void syncAccount(services));
+  const unsubscribeFromSites = useConfirmationStore.subscribe((current, previous) => {
+    if (current.sites !== previous.sites) void syncAccount(services);
+  });
 
   return () => {
     unsubscribeFromFavourites();

@@ -64,6 +64,66 @@ it('keeps a change made while a sync is in flight', async () => {
   expectSiteIdsEverywhere(['y']);
 });
 
+describe('when the server applied a write whose response was lost', () => {
+  async function syncWithLostResponse() {
+    const sendRequest = accountApi.replaceFavourites.getMockImplementation();
+    accountApi.replaceFavourites.mockImplementationOnce(async (...parameters) => {
+      await sendRequest(...parameters);
+      throw new Error('timeout of 15000ms exceeded');
+    });
+    await syncAccount(services);
+  }
+
+  it('does not bring back an addition that another device then removed', async () => {
+    addFavourite('x');
+    await syncWithLostResponse();
+    accountApi.server.siteIds = ['y'];
+
+    await syncAccount(services);
+
+    expectSiteIdsEverywhere(['y']);
+  });
+
+  it('does not repeat a removal that another device then undid', async () => {
+    removeFavourite('y');
+    await syncWithLostResponse();
+    accountApi.server.siteIds = ['y'];
+
+    await syncAccount(services);
+
+    expectSiteIdsEverywhere(['y']);
+  });
+
+  it('still sends a later change', async () => {
+    addFavourite('x');
+    await syncWithLostResponse();
+    addFavourite('z');
+
+    await syncAccount(services);
+
+    expectSiteIdsEverywhere(['y', 'x', 'z']);
+  });
+});
+
+it('retries a write that never reached the server', async () => {
+  addFavourite('x');
+  accountApi.replaceFavourites.mockRejectedValueOnce(new Error('Network Error'));
+  await syncAccount(services);
+
+  await syncAccount(services);
+
+  expectSiteIdsEverywhere(['y', 'x']);
+});
+
+it('ignores a duplicate addition, which would undo a removal on another device', async () => {
+  addFavourite('y');
+  accountApi.server.siteIds = [];
+
+  await syncAccount(services);
+
+  expectSiteIdsEverywhere([]);
+});
+
 it('writes nothing when no change is pending', async () => {
   await syncAccount(services);
 
