@@ -22,7 +22,7 @@ SOURCES = (GaugeSource.FLOOD_SERVICE, GaugeSource.PARTNER, GaugeSource.OPERATOR)
 
 def main() -> None:
     app = create_app()
-    wait_for_stubs()
+    _wait_for_stubs()
     with app.app_context():
         if not run_scheduled_jobs():
             raise SystemExit(1)
@@ -39,7 +39,7 @@ def run_scheduled_jobs() -> bool:
     return all(outcomes)
 
 
-def wait_for_stubs() -> None:
+def _wait_for_stubs() -> None:
     deadline = time.monotonic() + STARTUP_TIMEOUT_SECONDS
     while time.monotonic() < deadline:
         try:

@@ -21,7 +21,7 @@ def main() -> None:
     settings = load_settings()
 
     try:
-        create_database(settings.database_url, drop_existing=arguments.reset)
+        _create_database(settings.database_url, drop_existing=arguments.reset)
     except (OperationalError, ProgrammingError) as error:
         reason = str(error.orig).splitlines()[0]
         raise SystemExit(
@@ -34,11 +34,11 @@ def main() -> None:
         flask_migrate.upgrade()
         if not arguments.no_seed:
             seed_database()
-            print_logins(settings.public_url)
-    declare_task_queue(app.extensions["celery"])
+            _print_logins(settings.public_url)
+    _declare_task_queue(app.extensions["celery"])
 
 
-def create_database(database_url: str, *, drop_existing: bool) -> None:
+def _create_database(database_url: str, *, drop_existing: bool) -> None:
     url = make_url(database_url)
     if not url.database:
         raise SystemExit("Add a database name to DATABASE_URL, as in postgresql:///limni_dev.")
@@ -58,13 +58,13 @@ def create_database(database_url: str, *, drop_existing: bool) -> None:
             )
 
 
-def declare_task_queue(celery: Celery) -> None:
+def _declare_task_queue(celery: Celery) -> None:
     # With the database as broker, the worker and beat would otherwise race to create its tables.
     with celery.connection_for_write() as connection:
         celery.amqp.queues[celery.conf.task_default_queue].bind(connection).declare()
 
 
-def print_logins(public_url: str) -> None:
+def _print_logins(public_url: str) -> None:
     print(f"Back office: {public_url}/admin, password {EDITOR_PASSWORD}")
     for organisation in SAMPLE_ORGANISATIONS:
         print(f"  {organisation.editor_email:<22}{organisation.name} ({organisation.kind.lower()})")

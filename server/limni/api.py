@@ -53,7 +53,7 @@ class LimniApi(Api):
     ERROR_SCHEMA = ApiErrorSchema
 
 
-def reference_named_enum(
+def _reference_named_enum(
     converter: OpenAPIConverter, field: fields.Field[Any], ret: dict[str, Any]
 ) -> dict[str, Any]:
     """Replace an inline enum in `ret` with a reference, so that clients get one type per enum."""
@@ -73,7 +73,7 @@ def create_api(app: Flask) -> Api:
         app, spec_kwargs={"title": "Limni API", "version": "1.0.0", "openapi_version": "3.1.0"}
     )
     assert api.ma_plugin.converter is not None
-    api.ma_plugin.converter.add_attribute_function(reference_named_enum)
+    api.ma_plugin.converter.add_attribute_function(_reference_named_enum)
     api.spec.components.security_scheme("bearerAuth", {"type": "http", "scheme": "bearer"})
     app.extensions["api"] = api
     return api

@@ -52,17 +52,17 @@ API_BLUEPRINTS = (
 
 def build_app(settings: Settings) -> Flask:
     app = Flask("limni", static_folder=None)
-    configure_logging(app)
-    apply_settings(app, settings)
-    register_extensions(app, settings)
-    register_routes(app)
+    _configure_logging(app)
+    _apply_settings(app, settings)
+    _register_extensions(app, settings)
+    _register_routes(app)
     register_admin(app)
-    register_commands(app)
+    _register_commands(app)
     register_error_handlers(app)
     return app
 
 
-def configure_logging(app: Flask) -> None:
+def _configure_logging(app: Flask) -> None:
     app.logger.setLevel(logging.INFO)
     # Flask-Limiter warns when its storage is unreachable, on a logger with no output.
     logging.getLogger("flask-limiter").addHandler(default_handler)
@@ -70,7 +70,7 @@ def configure_logging(app: Flask) -> None:
     logging.getLogger("httpx").setLevel(logging.WARNING)
 
 
-def apply_settings(app: Flask, settings: Settings) -> None:
+def _apply_settings(app: Flask, settings: Settings) -> None:
     app.extensions["settings"] = settings
     # Flask and its extensions read SECRET_KEY, MAIL_* and RATELIMIT_STORAGE_URI from the config.
     app.config.update({name.upper(): value for name, value in settings})
@@ -87,7 +87,8 @@ def apply_settings(app: Flask, settings: Settings) -> None:
         vars(app)["wsgi_app"] = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=1)
 
 
-def register_extensions(app: Flask, settings: Settings) -> None:
+def _register_extensions(app: Flask, settings: Settings) -> None:
+    register_response_cache(app, settings.database_url)
     db.init_app(app)
     jwt.init_app(app)
     limiter.init_app(app)
@@ -95,13 +96,12 @@ def register_extensions(app: Flask, settings: Settings) -> None:
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     Compress(app)
     create_celery(app, settings.celery_broker_url)
-    register_response_cache(app, settings.database_url)
     register_live_updates(app, settings)
     if settings.cors_origins:
         CORS(app, origins=settings.cors_origins, expose_headers=["ETag", "Date", "Retry-After"])
 
 
-def register_routes(app: Flask) -> None:
+def _register_routes(app: Flask) -> None:
     api = create_api(app)
     for blueprint in API_BLUEPRINTS:
         api.register_blueprint(blueprint)
@@ -109,6 +109,6 @@ def register_routes(app: Flask) -> None:
     app.register_blueprint(pages_blueprint)
 
 
-def register_commands(app: Flask) -> None:
+def _register_commands(app: Flask) -> None:
     app.cli.add_command(gauges_cli)
     app.cli.add_command(readings_cli)

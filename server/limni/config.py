@@ -20,13 +20,13 @@ from limni.readings.models import MAX_HISTORY_DAYS
 from limni.sites.models import ActivityCode
 
 
-def split_commas(value: object) -> object:
+def _split_commas(value: object) -> object:
     if not isinstance(value, str):
         return value
     return [item.strip() for item in value.split(",") if item.strip()]
 
 
-def normalise_base_url(url: str) -> str:
+def _normalise_base_url(url: str) -> str:
     """Return the HTTP `url` with no trailing slash, so that a path can be appended."""
     return str(HttpUrl(url)).rstrip("/")
 
@@ -38,7 +38,7 @@ def normalise_database_url(url: str) -> str:
     return make_url(url).set(drivername="postgresql+psycopg").render_as_string(hide_password=False)
 
 
-BaseUrl = Annotated[str, AfterValidator(normalise_base_url)]
+BaseUrl = Annotated[str, AfterValidator(_normalise_base_url)]
 HostName = Annotated[str, StringConstraints(to_lower=True)]
 
 
@@ -63,16 +63,16 @@ class Settings(BaseSettings):
     flood_service_url: BaseUrl | None = None
     weather_url: BaseUrl | None = None
     routing_url: BaseUrl | None = None
-    fetch_allowed_hosts: Annotated[list[HostName], NoDecode, BeforeValidator(split_commas)] = []
+    fetch_allowed_hosts: Annotated[list[HostName], NoDecode, BeforeValidator(_split_commas)] = []
 
-    enabled_activities: Annotated[list[ActivityCode], NoDecode, BeforeValidator(split_commas)] = [
+    enabled_activities: Annotated[list[ActivityCode], NoDecode, BeforeValidator(_split_commas)] = [
         ActivityCode.CANOE_KAYAK,
         ActivityCode.FISHING,
         ActivityCode.LAUNCH_RAMP,
     ]
     reading_retention_days: int | None = Field(default=None, ge=MAX_HISTORY_DAYS)
     ratelimit_storage_uri: str | None = Field(default=None, repr=False)
-    cors_origins: Annotated[list[BaseUrl], NoDecode, BeforeValidator(split_commas)] = []
+    cors_origins: Annotated[list[BaseUrl], NoDecode, BeforeValidator(_split_commas)] = []
     trusted_proxy_count: NonNegativeInt = 0
 
     def select_ratelimit_storage(self) -> str:

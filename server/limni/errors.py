@@ -72,27 +72,27 @@ def build_error_response(code: ErrorCode, message: str) -> Response:
     return response
 
 
-def flatten_messages(messages: object, path: tuple[str, ...] = ()) -> Iterator[str]:
+def _flatten_messages(messages: object, path: tuple[str, ...] = ()) -> Iterator[str]:
     """Yield marshmallow's nested `messages` in the form "origin.lat: Not a valid number."."""
     if isinstance(messages, dict):
         for key, nested in messages.items():
-            yield from flatten_messages(nested, path if key == "_schema" else (*path, str(key)))
+            yield from _flatten_messages(nested, path if key == "_schema" else (*path, str(key)))
     elif isinstance(messages, list):
         for nested in messages:
-            yield from flatten_messages(nested, path)
+            yield from _flatten_messages(nested, path)
     else:
         yield f"{'.'.join(path)}: {messages}" if path else str(messages)
 
 
-def handle_api_error(error: ApiError) -> Response:
+def _handle_api_error(error: ApiError) -> Response:
     return build_error_response(error.code, error.message)
 
 
-def handle_http_exception(error: HTTPException) -> Response:
+def _handle_http_exception(error: HTTPException) -> Response:
     status = error.code or HTTPStatus.INTERNAL_SERVER_ERROR
     # webargs attaches validation messages to the exception, keyed by location (query, json).
     messages_by_location = getattr(error, "data", {}).get("messages", {})
-    validation_message = " ".join(flatten_messages(list(messages_by_location.values())))
+    validation_message = " ".join(_flatten_messages(list(messages_by_location.values())))
     response = build_error_response(
         CODE_BY_STATUS.get(status, ErrorCode.INVALID_REQUEST),
         validation_message or error.description or error.name,
@@ -103,13 +103,13 @@ def handle_http_exception(error: HTTPException) -> Response:
     return response
 
 
-def handle_database_outage(error: Exception) -> Response:
+def _handle_database_outage(error: Exception) -> Response:
     logger.error("The database is unavailable: %s", error)
     return build_error_response(ErrorCode.DATABASE_UNAVAILABLE, "The database is unavailable.")
 
 
 def register_error_handlers(app: Flask) -> None:
-    app.register_error_handler(ApiError, handle_api_error)
-    app.register_error_handler(HTTPException, handle_http_exception)
+    app.register_error_handler(ApiError, _handle_api_error)
+    app.register_error_handler(HTTPException, _handle_http_exception)
     for error_class in DATABASE_OUTAGE_ERRORS:
-        app.register_error_handler(error_class, handle_database_outage)
+        app.register_error_handler(error_class, _handle_database_outage)

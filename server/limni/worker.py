@@ -20,7 +20,7 @@ TASK_INTERVALS: dict[str, timedelta] = {
 }
 
 
-def build_schedule_entry(task_name: str, interval: timedelta) -> dict[str, Any]:
+def _build_schedule_entry(task_name: str, interval: timedelta) -> dict[str, Any]:
     # A message expires when the next one is due, so a worker outage leaves no backlog.
     return {
         "task": task_name,
@@ -37,7 +37,7 @@ celery: Celery = flask_app.extensions["celery"]
 celery.conf.update(
     imports=sorted({task_name.rpartition(".")[0] for task_name in TASK_INTERVALS}),
     beat_schedule={
-        task_name: build_schedule_entry(task_name, interval)
+        task_name: _build_schedule_entry(task_name, interval)
         for task_name, interval in TASK_INTERVALS.items()
     },
 )

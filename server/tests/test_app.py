@@ -73,6 +73,15 @@ def test_listed_origin_can_read_the_headers_that_the_app_uses():
     assert set(response.access_control_expose_headers) == {"Date", "ETag", "Retry-After"}
 
 
+def test_preflight_of_a_cached_call_needs_no_database():
+    client = build_client(cors_origins="http://localhost:8081")
+    headers = {"Origin": "http://localhost:8081", "Access-Control-Request-Method": "GET"}
+
+    response = client.options("/sites", headers=headers)
+
+    assert (response.status_code, response.data) == (200, b"")
+
+
 @pytest.mark.parametrize("cors_origins", ["", "http://localhost:8081"])
 def test_unlisted_origin_is_not_allowed(cors_origins):
     client = build_client(cors_origins=cors_origins)

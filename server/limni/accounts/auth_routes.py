@@ -24,7 +24,7 @@ LIMIT_PER_CLIENT = f"{MAX_CLIENT_REQUESTS_PER_MINUTE} per minute; 300 per hour"
 blueprint = AccountBlueprint("auth", description="Sign-in by e-mail link.")
 
 
-def build_rate_limit_key(email: str) -> str:
+def _build_rate_limit_key(email: str) -> str:
     """Return a keyed hash of `email`, because the limiter stores and logs its keys."""
     return hmac.new(get_settings().secret_key.encode(), email.encode(), "sha256").hexdigest()
 
@@ -35,7 +35,7 @@ def build_rate_limit_key(email: str) -> str:
 @blueprint.response(202)
 def request_link(email: str, language: Language) -> Response:
     """Send a sign-in link. The response is the same whether or not the account exists."""
-    with limiter.limit(LIMIT_PER_EMAIL, key_func=lambda: build_rate_limit_key(email)):
+    with limiter.limit(LIMIT_PER_EMAIL, key_func=lambda: _build_rate_limit_key(email)):
         code = issue_code(email)
     db.session.commit()
     send_sign_in_email(email, code, language)

@@ -12,7 +12,7 @@ class AccountBlueprint(ApiBlueprint):
 
     def __init__(self, name: str, description: str) -> None:
         super().__init__(name, __name__, description=description, template_folder="templates")
-        self.after_request(disable_caching)
+        self.after_request(_disable_caching)
 
     def require_session(self, view: Callable[..., Any]) -> Callable[..., Any]:
         """Make `view` answer 401 without a valid bearer token, and say so in the OpenAPI file."""
@@ -21,6 +21,6 @@ class AccountBlueprint(ApiBlueprint):
         return protected_view
 
 
-def disable_caching(response: Response) -> Response:
+def _disable_caching(response: Response) -> Response:
     response.cache_control.no_store = True
     return response

@@ -14,7 +14,7 @@ CODE_LIFETIME_MINUTES = 15
 CODE_BYTE_COUNT = 20
 
 
-def hash_code(code: str) -> str:
+def _hash_code(code: str) -> str:
     # A code of 160 random bits cannot be guessed, so the hash needs no salt or work factor.
     return hashlib.sha256(code.encode(errors="replace")).hexdigest()
 
@@ -23,7 +23,7 @@ def issue_code(email: str) -> str:
     # Hexadecimal, because mail clients leave a trailing "-" or "_" out of a detected link.
     code = secrets.token_hex(CODE_BYTE_COUNT)
     expires_at = get_current_time() + timedelta(minutes=CODE_LIFETIME_MINUTES)
-    db.session.add(SignInCode(code_hash=hash_code(code), email=email, expires_at=expires_at))
+    db.session.add(SignInCode(code_hash=_hash_code(code), email=email, expires_at=expires_at))
     return code
 
 
@@ -34,6 +34,6 @@ def consume_code(code: str) -> str | None:
     """
     return db.session.scalar(
         delete(SignInCode)
-        .where(SignInCode.code_hash == hash_code(code), SignInCode.expires_at > get_current_time())
+        .where(SignInCode.code_hash == _hash_code(code), SignInCode.expires_at > get_current_time())
         .returning(SignInCode.email)
     )

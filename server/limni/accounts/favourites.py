@@ -36,7 +36,7 @@ def compute_etag(items: list[FavouriteItem]) -> str:
     return generate_etag(b"".join(item["site_id"].bytes for item in items))
 
 
-def remove_duplicates(items: list[FavouriteItem]) -> list[FavouriteItem]:
+def _remove_duplicates(items: list[FavouriteItem]) -> list[FavouriteItem]:
     """Return the first item of each site, in order of position."""
     items_by_site_id: dict[uuid.UUID, FavouriteItem] = {}
     for item in sorted(items, key=lambda item: item["position"]):
@@ -44,7 +44,7 @@ def remove_duplicates(items: list[FavouriteItem]) -> list[FavouriteItem]:
     return list(items_by_site_id.values())
 
 
-def remove_deleted_sites(items: list[FavouriteItem]) -> list[FavouriteItem]:
+def _remove_deleted_sites(items: list[FavouriteItem]) -> list[FavouriteItem]:
     # FOR KEY SHARE keeps the remaining sites from being deleted before the commit.
     site_ids = db.session.scalars(
         select(Site.id)
@@ -56,7 +56,7 @@ def remove_deleted_sites(items: list[FavouriteItem]) -> list[FavouriteItem]:
 
 def replace_favourites(user: User, items: list[FavouriteItem]) -> None:
     """Store `items`, without duplicates and deleted sites. The caller commits."""
-    items = remove_duplicates(items)
+    items = _remove_duplicates(items)
     if len(items) > MAX_FAVOURITES:
         raise ApiError(
             ErrorCode.INVALID_REQUEST,
@@ -66,7 +66,7 @@ def replace_favourites(user: User, items: list[FavouriteItem]) -> None:
         Favourite(
             user_id=user.id, site_id=item["site_id"], position=position, added_at=item["added_at"]
         )
-        for position, item in enumerate(remove_deleted_sites(items))
+        for position, item in enumerate(_remove_deleted_sites(items))
     ]
     db.session.execute(delete(Favourite).where(Favourite.user_id == user.id))
     db.session.add_all(rows)

@@ -52,20 +52,20 @@ def find_session_user(_header: dict[str, Any], claims: dict[str, Any]) -> User |
     )
 
 
-def load_signing_key(*_details: object) -> Key:
+def _load_signing_key(*_details: object) -> Key:
     # Flask-JWT-Extended would pass SECRET_KEY as a string, which PyJWT deprecates.
     return Key.load(get_settings().secret_key, "HS256")
 
 
-def reject_token(*_details: object) -> Response:
+def _reject_token(*_details: object) -> Response:
     response = build_error_response(ErrorCode.UNAUTHORIZED, UNAUTHORIZED_MESSAGE)
     response.headers["WWW-Authenticate"] = "Bearer"
     return response
 
 
-jwt.encode_key_loader(load_signing_key)
-jwt.decode_key_loader(load_signing_key)
-jwt.unauthorized_loader(reject_token)
-jwt.invalid_token_loader(reject_token)
-jwt.expired_token_loader(reject_token)
-jwt.user_lookup_error_loader(reject_token)
+jwt.encode_key_loader(_load_signing_key)
+jwt.decode_key_loader(_load_signing_key)
+jwt.unauthorized_loader(_reject_token)
+jwt.invalid_token_loader(_reject_token)
+jwt.expired_token_loader(_reject_token)
+jwt.user_lookup_error_loader(_reject_token)

@@ -37,55 +37,55 @@ MESSAGES_BY_STATUS: dict[int, tuple[str, str]] = {
 def register_error_pages(blueprint: Blueprint) -> None:
     # A URL that matches no rule belongs to no blueprint, and would get the API's JSON 404.
     blueprint.add_url_rule("/<path:path>", view_func=refuse_unknown_path, methods=["GET", "POST"])
-    blueprint.register_error_handler(HTTPException, handle_http_exception)
-    blueprint.register_error_handler(HTTPStatus.REQUEST_ENTITY_TOO_LARGE, handle_oversized_request)
-    blueprint.register_error_handler(CSRFError, handle_csrf_error)
-    blueprint.register_error_handler(DataError, handle_unstorable_value)
+    blueprint.register_error_handler(HTTPException, _handle_http_exception)
+    blueprint.register_error_handler(HTTPStatus.REQUEST_ENTITY_TOO_LARGE, _handle_oversized_request)
+    blueprint.register_error_handler(CSRFError, _handle_csrf_error)
+    blueprint.register_error_handler(DataError, _handle_unstorable_value)
     for conflict_class in (IntegrityError, StaleDataError):
-        blueprint.register_error_handler(conflict_class, handle_write_conflict)
+        blueprint.register_error_handler(conflict_class, _handle_write_conflict)
     for outage_class in DATABASE_OUTAGE_ERRORS:
-        blueprint.register_error_handler(outage_class, handle_database_outage)
+        blueprint.register_error_handler(outage_class, _handle_database_outage)
 
 
 def refuse_unknown_path(path: str) -> NoReturn:
     abort(HTTPStatus.NOT_FOUND)
 
 
-def render_error_page(status: int, title: str, message: str | None) -> ResponseReturnValue:
+def _render_error_page(status: int, title: str, message: str | None) -> ResponseReturnValue:
     return render_template("admin/error.html", title=title, message=message), status
 
 
-def handle_http_exception(error: HTTPException) -> ResponseReturnValue:
+def _handle_http_exception(error: HTTPException) -> ResponseReturnValue:
     status = error.code or HTTPStatus.INTERNAL_SERVER_ERROR
     title, message = MESSAGES_BY_STATUS.get(status, ("Request refused", error.description))
-    return render_error_page(status, title, message)
+    return _render_error_page(status, title, message)
 
 
-def handle_oversized_request(error: HTTPException) -> ResponseReturnValue:
+def _handle_oversized_request(error: HTTPException) -> ResponseReturnValue:
     message = "Nothing was stored."
     if max_upload_bytes := get_max_upload_bytes():
         message = f"An upload holds at most {max_upload_bytes // MEGABYTE} MB. {message}"
-    return render_error_page(HTTPStatus.REQUEST_ENTITY_TOO_LARGE, "Too large", message)
+    return _render_error_page(HTTPStatus.REQUEST_ENTITY_TOO_LARGE, "Too large", message)
 
 
-def handle_csrf_error(error: CSRFError) -> ResponseReturnValue:
+def _handle_csrf_error(error: CSRFError) -> ResponseReturnValue:
     message = "Nothing was changed. Go back, reload the page and try again."
-    return render_error_page(HTTPStatus.BAD_REQUEST, "This form has expired", message)
+    return _render_error_page(HTTPStatus.BAD_REQUEST, "This form has expired", message)
 
 
-def handle_unstorable_value(error: DataError) -> ResponseReturnValue:
+def _handle_unstorable_value(error: DataError) -> ResponseReturnValue:
     message = "The request holds a control character or an out-of-range number."
-    return render_error_page(HTTPStatus.BAD_REQUEST, "Request refused", message)
+    return _render_error_page(HTTPStatus.BAD_REQUEST, "Request refused", message)
 
 
-def handle_write_conflict(error: Exception) -> ResponseReturnValue:
+def _handle_write_conflict(error: Exception) -> ResponseReturnValue:
     # The error's text can quote an e-mail address, which must stay out of the logs.
     logger.warning("%s raised %s", request.endpoint, type(error).__name__)
     message = "Someone else saved a conflicting change at the same moment. Go back and try again."
-    return render_error_page(HTTPStatus.CONFLICT, "Not saved", message)
+    return _render_error_page(HTTPStatus.CONFLICT, "Not saved", message)
 
 
-def handle_database_outage(error: Exception) -> ResponseReturnValue:
+def _handle_database_outage(error: Exception) -> ResponseReturnValue:
     logger.error("The database is unavailable: %s", error)
     message = "The database is not answering. Try again in a minute."
-    return render_error_page(HTTPStatus.SERVICE_UNAVAILABLE, "Temporarily unavailable", message)
+    return _render_error_page(HTTPStatus.SERVICE_UNAVAILABLE, "Temporarily unavailable", message)

@@ -107,23 +107,23 @@ class LocalTimeField(Field):
     widget = widgets.DateTimeLocalInput()
 
     def _value(self) -> str:
-        return str(self.raw_data[0]) if self.raw_data else format_input_time(self.data)
+        return str(self.raw_data[0]) if self.raw_data else _format_input_time(self.data)
 
     def process_formdata(self, valuelist: list[Any]) -> None:
         text = valuelist[0] if valuelist else ""
         # An unchanged field keeps the stored instant, with its seconds and its UTC offset.
-        if text == format_input_time(self.object_data):
+        if text == _format_input_time(self.object_data):
             return
         self.data = None
         if text:
-            self.data = parse_input_time(text)
+            self.data = _parse_input_time(text)
 
 
-def format_input_time(instant: datetime | None) -> str:
+def _format_input_time(instant: datetime | None) -> str:
     return f"{instant.astimezone(LOCAL_TIMEZONE):%Y-%m-%dT%H:%M}" if instant else ""
 
 
-def parse_input_time(text: str) -> datetime:
+def _parse_input_time(text: str) -> datetime:
     try:
         local_time = datetime.strptime(text, "%Y-%m-%dT%H:%M").replace(tzinfo=LOCAL_TIMEZONE)
     except ValueError:
@@ -132,7 +132,7 @@ def parse_input_time(text: str) -> datetime:
         raise ValueError(f"Enter a year from {MIN_YEAR} to {MAX_YEAR}.")
     instant = local_time.astimezone(UTC)
     if local_time.utcoffset() != local_time.replace(fold=1).utcoffset():
-        is_repeated = format_input_time(instant) == text
+        is_repeated = _format_input_time(instant) == text
         problem = "occurs twice" if is_repeated else "does not exist"
         raise ValueError(
             f"The clocks change that night, so {local_time:%H:%M} {problem} in Paris. "

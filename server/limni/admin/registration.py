@@ -3,7 +3,7 @@
 from flask import Blueprint, Flask
 from flask_bootstrap import Bootstrap5
 
-from limni.admin import errors, security
+from limni.admin import errors, security, sessions
 from limni.admin.alerts.views import blueprint as alerts_blueprint
 from limni.admin.auth.views import blueprint as auth_blueprint
 from limni.admin.editors.commands import editors_cli
@@ -38,21 +38,21 @@ def register_admin(app: Flask) -> None:
     # Bootstrap-Flask serves its files under "/bootstrap" followed by this path.
     app.static_url_path = "/static"
     Bootstrap5(app)
-    security.configure_sessions(app)
+    sessions.configure_sessions(app)
     register_template_functions(app)
-    app.register_blueprint(create_admin_blueprint())
+    app.register_blueprint(_create_admin_blueprint())
     app.cli.add_command(editors_cli)
 
 
-def create_admin_blueprint() -> Blueprint:
+def _create_admin_blueprint() -> Blueprint:
     """Return the parent blueprint, whose hooks and error handlers apply to every section."""
     blueprint = Blueprint(
         "admin", __name__, url_prefix="/admin", static_folder="static", template_folder="templates"
     )
     # In this order, so that only a signed-in editor can have a large request body read.
-    blueprint.before_request(security.require_sign_in)
+    blueprint.before_request(sessions.require_sign_in)
     blueprint.before_request(security.apply_upload_limit)
-    blueprint.before_request(security.csrf.protect)
+    blueprint.before_request(sessions.csrf.protect)
     blueprint.after_request(security.add_security_headers)
     errors.register_error_pages(blueprint)
     for section_blueprint in SECTION_BLUEPRINTS:

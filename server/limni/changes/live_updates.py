@@ -36,7 +36,7 @@ def register_live_updates(app: Flask, settings: Settings) -> None:
     SocketIO(app, **options)
 
 
-def listen_for_changes(database_url: str) -> Iterator[str]:
+def _listen_for_changes(database_url: str) -> Iterator[str]:
     """Yield the resource of each committed change, until the connection fails."""
     with open_connection(database_url) as connection:
         connection.execute(f"LISTEN {CHANGE_CHANNEL}")
@@ -46,10 +46,10 @@ def listen_for_changes(database_url: str) -> Iterator[str]:
             yield notification.payload
 
 
-def forward_changes(socketio: SocketIO, database_url: str) -> None:
+def _forward_changes(socketio: SocketIO, database_url: str) -> None:
     while True:
         try:
-            for resource in listen_for_changes(database_url):
+            for resource in _listen_for_changes(database_url):
                 socketio.emit("changed", {"resource": resource})
         except psycopg.Error as error:
             logger.error("Live updates lost the database and will reconnect: %s", error)
@@ -60,4 +60,4 @@ def start_change_listener(app: Flask) -> None:
     """Start this process's one LISTEN task. Call it after the fork."""
     settings: Settings = app.extensions["settings"]
     socketio: SocketIO = app.extensions["socketio"]
-    socketio.start_background_task(forward_changes, socketio, settings.database_url)
+    socketio.start_background_task(_forward_changes, socketio, settings.database_url)

@@ -15,7 +15,6 @@ from werkzeug.http import generate_etag, quote_etag
 from limni.changes.models import Resource
 from limni.changes.revisions import RevisionReader
 from limni.clock import get_current_time
-from limni.extensions import limiter
 
 View = Callable[[], object]
 ExpiryQuery = Callable[[], datetime | None]
@@ -54,7 +53,7 @@ class ResponseCache:
             revision = self._read_revision(resource)
             entry = self.entries.get(view)
             if not (entry and entry.is_current(revision)):
-                entry = build_entry(view, revision, find_expiry() if find_expiry else None)
+                entry = _build_entry(view, revision, find_expiry() if find_expiry else None)
                 self.entries[view] = entry
             return entry
 
@@ -62,13 +61,13 @@ class ResponseCache:
         return self.revision_reader.read_revision(resource) if resource else None
 
 
-def build_entry(view: View, revision: str | None, expires_at: datetime | None) -> CacheEntry:
+def _build_entry(view: View, revision: str | None, expires_at: datetime | None) -> CacheEntry:
     body = make_response(view()).get_data()
     # The ETag is a hash of the body, so every process and host gives the same one.
     return CacheEntry(revision, expires_at, generate_etag(body), body, gzip.compress(body))
 
 
-def build_conditional_response(entry: CacheEntry) -> Response:
+def _build_conditional_response(entry: CacheEntry) -> Response:
     # The ETag is weak because Flask-Compress rewrites a strong one.
     headers = {"ETag": quote_etag(entry.etag, weak=True), "Cache-Control": "no-cache"}
     if request.if_none_match.contains_weak(entry.etag):
@@ -85,17 +84,21 @@ def cache_view(
     @wraps(view)
     def serve_cached_response() -> Response:
         cache: ResponseCache = current_app.extensions["response_cache"]
-        return build_conditional_response(cache.load_entry(view, resource, find_expiry))
+        return _build_conditional_response(cache.load_entry(view, resource, find_expiry))
 
     _cached_views.add(serve_cached_response)
     return serve_cached_response
 
 
-@limiter.request_filter
-def is_cached_view_requested() -> bool:
-    """Exempt cached views from the limiter, which otherwise searches for limits on every hit."""
-    return current_app.view_functions.get(request.endpoint or "") in _cached_views
+def _dispatch_cached_view() -> Response | None:
+    """Answer before the rate limit and CSRF hooks, which cost time and apply to no cached view."""
+    view = current_app.view_functions.get(request.endpoint or "")
+    if request.method != "GET" or view is None or view not in _cached_views:
+        return None
+    return make_response(view())
 
 
 def register_response_cache(app: Flask, database_url: str) -> None:
+    """Call it before registering any other `before_request` hook."""
     app.extensions["response_cache"] = ResponseCache(RevisionReader(database_url))
+    app.before_request(_dispatch_cached_view)

@@ -70,14 +70,14 @@ def pull_readings(source: GaugeSource) -> None:
         raise click.exceptions.Exit(1)
 
 
-def parse_unit_option(text: str) -> SourceUnit:
+def _parse_unit_option(text: str) -> SourceUnit:
     unit = parse_unit(text)
     if unit is None:
         raise click.BadParameter(f"{text!r} is not one of mm, cm, m, L/s, m3/s.")
     return unit
 
 
-def parse_timezone_option(text: str) -> ZoneInfo:
+def _parse_timezone_option(text: str) -> ZoneInfo:
     if text not in available_timezones():
         raise click.BadParameter(f"{text!r} is not an IANA time zone, such as UTC or Europe/Paris.")
     return ZoneInfo(text)
@@ -97,14 +97,14 @@ def parse_timezone_option(text: str) -> ZoneInfo:
     "--unit",
     "units",
     metavar="UNIT",
-    type=parse_unit_option,
+    type=_parse_unit_option,
     multiple=True,
     help="mm, cm, m, L/s or m3/s, where the file gives none. At most one per measure.",
 )
 @click.option(
     "--timezone",
     metavar="ZONE",
-    type=parse_timezone_option,
+    type=_parse_timezone_option,
     help="The IANA time zone, where the file gives none. The default is Europe/Paris.",
 )
 def import_readings(
@@ -114,7 +114,7 @@ def import_readings(
     timezone: ZoneInfo | None,
 ) -> None:
     """Store the readings of a CSV or XLSX FILE."""
-    gauges = [find_gauge(gauge_id) for gauge_id in dict.fromkeys(gauge_ids)]
+    gauges = [_find_gauge(gauge_id) for gauge_id in dict.fromkeys(gauge_ids)]
     try:
         report = store_import(file.read(MAX_FILE_BYTES + 1), gauges, units=units, timezone=timezone)
     except MissingUnitError as error:
@@ -123,17 +123,17 @@ def import_readings(
         raise click.ClickException(f"--timezone is required. {error}") from error
     except ReadingsFileError as error:
         raise click.ClickException(str(error)) from error
-    print_report(report)
+    _print_report(report)
 
 
-def find_gauge(gauge_id: str) -> Gauge:
+def _find_gauge(gauge_id: str) -> Gauge:
     gauge = db.session.get(Gauge, gauge_id)
     if gauge is None:
         raise click.ClickException(f"--gauge {gauge_id!r} does not exist.")
     return gauge
 
 
-def print_report(report: ImportReport) -> None:
+def _print_report(report: ImportReport) -> None:
     for line in (*report.notes, *report.skipped_rows):
         click.echo(line)
     if unlisted_count := report.skipped_count - len(report.skipped_rows):

@@ -10,6 +10,7 @@ from limni.config import get_settings
 from limni.extensions import db
 from limni.languages import Language, load_texts
 from limni.media.urls import build_image_url
+from limni.security_headers import set_security_headers
 from limni.sites.models import Site
 
 TEXTS = load_texts("limni.pages")
@@ -23,7 +24,7 @@ blueprint = Blueprint(
 )
 
 
-def render_page(name: str, **context: object) -> str:
+def _render_page(name: str, **context: object) -> str:
     # `best_match` alone would prefer an exact "en" to a regional "fr-FR" of higher quality.
     primary_tags = (tag.partition("-")[0].lower() for tag in request.accept_languages.values())
     language = next((tag for tag in primary_tags if tag in TEXTS), Language.ENGLISH)
@@ -40,12 +41,8 @@ def render_page(name: str, **context: object) -> str:
 
 @blueprint.after_request
 def add_response_headers(response: Response) -> Response:
-    response.headers["Content-Security-Policy"] = (
-        f"default-src {get_settings().public_url}/; "
-        "base-uri 'none'; form-action 'none'; frame-ancestors 'none'; object-src 'none'"
-    )
-    response.headers["Referrer-Policy"] = "no-referrer"
-    response.headers["X-Content-Type-Options"] = "nosniff"
+    sources = f"default-src {get_settings().public_url}/; form-action 'none'"
+    set_security_headers(response, sources=sources, referrer_policy="no-referrer")
     response.vary.add("Accept-Language")
     return response
 
@@ -53,7 +50,7 @@ def add_response_headers(response: Response) -> Response:
 @blueprint.get("/sign-in")
 def show_sign_in() -> str:
     """The code is in the fragment, which only the page's script reads: a visit cannot use it."""
-    return render_page("sign_in")
+    return _render_page("sign_in")
 
 
 @blueprint.get("/share/<uuid:site_id>")
@@ -62,7 +59,7 @@ def show_shared_site(site_id: uuid.UUID) -> ResponseReturnValue:
     site = db.session.get(Site, site_id)
     if site is None:
         return show_site_not_found()
-    return render_page(
+    return _render_page(
         "share",
         site=site,
         photo_url=build_image_url(site.photos[0].image_key) if site.photos else None,
@@ -73,4 +70,4 @@ def show_shared_site(site_id: uuid.UUID) -> ResponseReturnValue:
 @blueprint.get("/share/")
 @blueprint.get("/share/<path:_malformed_id>")
 def show_site_not_found(_malformed_id: str = "") -> ResponseReturnValue:
-    return render_page("not_found"), HTTPStatus.NOT_FOUND
+    return _render_page("not_found"), HTTPStatus.NOT_FOUND

@@ -24,7 +24,7 @@ from limni.readings.station_codes import (
 gauges_cli = AppGroup("gauges", help="Manage gauges.")
 
 
-def validate_gauge_id(gauge_id: str) -> None:
+def _validate_gauge_id(gauge_id: str) -> None:
     if not re.fullmatch(GAUGE_ID_PATTERN, gauge_id):
         raise click.ClickException(
             f"ID {gauge_id!r} must be 1 to 64 letters, digits, dots, hyphens or underscores, "
@@ -36,7 +36,7 @@ def validate_gauge_id(gauge_id: str) -> None:
         raise click.ClickException(f"Gauge {gauge_id!r} already exists.")
 
 
-def validate_station_code(gauge: Gauge) -> None:
+def _validate_station_code(gauge: Gauge) -> None:
     code = gauge.station_code
     if not code:
         raise click.ClickException("--station-code is empty.")
@@ -48,7 +48,7 @@ def validate_station_code(gauge: Gauge) -> None:
         )
 
 
-def resolve_organisation_id(name: str | None, source: GaugeSource) -> uuid.UUID | None:
+def _resolve_organisation_id(name: str | None, source: GaugeSource) -> uuid.UUID | None:
     if name is None:
         if source is GaugeSource.PARTNER:
             raise click.ClickException("--organisation is required with --source PARTNER.")
@@ -85,10 +85,10 @@ def add_gauge(
         station_code=station_code.strip(),
         measures=measures,
         name=name,
-        organisation_id=resolve_organisation_id(organisation, source),
+        organisation_id=_resolve_organisation_id(organisation, source),
     )
-    validate_gauge_id(gauge_id)
-    validate_station_code(gauge)
+    _validate_gauge_id(gauge_id)
+    _validate_station_code(gauge)
     db.session.add(gauge)
     db.session.commit()
     click.echo(f"Added gauge {gauge_id}.")

@@ -60,7 +60,7 @@ class LatestReading:
     hourly_change: float | None
 
 
-def compute_hourly_change(
+def _compute_hourly_change(
     value: float, earlier_value: float | None, elapsed: timedelta | None
 ) -> float | None:
     if earlier_value is None or elapsed is None:
@@ -80,7 +80,7 @@ def find_latest_readings(gauge_ids: Collection[str] | None = None) -> list[Lates
             value=row.value,
             unit=UNIT_BY_MEASURE[row.measure],
             observed_at=row.observed_at,
-            hourly_change=compute_hourly_change(row.value, row.earlier_value, row.elapsed),
+            hourly_change=_compute_hourly_change(row.value, row.earlier_value, row.elapsed),
         )
         for row in db.session.execute(LATEST_READINGS_QUERY, parameters)
     ]

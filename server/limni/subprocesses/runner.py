@@ -21,7 +21,7 @@ _semaphore = BoundedSemaphore(MAX_SUBPROCESS_COUNT)
 
 
 def run_cpu_bound(function: Callable[[], ResultT], *, uses_database: bool = False) -> ResultT:
-    """Return the result of `function`, or raise its exception. All three must be picklable.
+    """Return the result of `function`, or raise its exception. All three are pickled.
 
     A gevent worker serves every request on one thread, so it calls `function` in a subprocess,
     whose exit also frees the memory. Celery workers and commands call it directly.

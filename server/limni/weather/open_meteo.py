@@ -71,14 +71,14 @@ def fetch_snapshot(base_url: str, lat: float, lon: float) -> WeatherSnapshot:
         raise UpstreamError(f"response is not an Open-Meteo forecast: {error}") from error
     return WeatherSnapshot(
         temp_c=forecast.current.temperature_2m,
-        condition=get_condition(forecast.current.weather_code),
+        condition=_get_condition(forecast.current.weather_code),
         wind_kmh=forecast.current.wind_speed_10m,
         precip_mm=forecast.current.precipitation,
         daily=_list_daily_forecasts(forecast.daily),
     )
 
 
-def get_condition(wmo_code: int | None) -> WeatherCondition:
+def _get_condition(wmo_code: int | None) -> WeatherCondition:
     for condition, wmo_codes in WMO_CODES_BY_CONDITION.items():
         if wmo_code in wmo_codes:
             return condition
@@ -98,7 +98,7 @@ def _list_daily_forecasts(daily: DailyValues) -> list[dict[str, Any]]:
             "date": day.isoformat(),
             "min_c": min_c,
             "max_c": max_c,
-            "condition": get_condition(wmo_code),
+            "condition": _get_condition(wmo_code),
             "precip_mm": precip_mm,
         }
         for day, min_c, max_c, wmo_code, precip_mm in islice(rows, FORECAST_DAY_COUNT)

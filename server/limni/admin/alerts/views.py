@@ -58,13 +58,13 @@ def list_alerts() -> ResponseReturnValue:
 @blueprint.route("/new", methods=["GET", "POST"])
 def create_alert() -> ResponseReturnValue:
     alert = Alert(organisation_id=get_current_editor().organisation_id)
-    return handle_alert_form(AlertForm(site_ids=request.args.getlist("site_id")), alert)
+    return _handle_alert_form(AlertForm(site_ids=request.args.getlist("site_id")), alert)
 
 
 @blueprint.route("/<uuid:alert_id>/edit", methods=["GET", "POST"])
 def edit_alert(alert_id: uuid.UUID) -> ResponseReturnValue:
     alert = load_changeable_row(Alert, alert_id)
-    return handle_alert_form(AlertForm(obj=alert), alert)
+    return _handle_alert_form(AlertForm(obj=alert), alert)
 
 
 @blueprint.post("/<uuid:alert_id>/end")
@@ -75,7 +75,7 @@ def end_alert(alert_id: uuid.UUID) -> ResponseReturnValue:
         return refuse_stale_action(url_for(".edit_alert", alert_id=alert.id))
     alert.ends_at = get_current_time()
     record_change(alert)
-    return commit_and_redirect(describe_status(alert), url_for(".list_alerts"))
+    return commit_and_redirect(_describe_status(alert), url_for(".list_alerts"))
 
 
 @blueprint.route("/<uuid:alert_id>/delete", methods=["GET", "POST"])
@@ -93,16 +93,16 @@ def delete_alert(alert_id: uuid.UUID) -> ResponseReturnValue:
     return delete_after_confirmation(alert, deletion, url_for(".list_alerts"))
 
 
-def handle_alert_form(form: AlertForm, alert: Alert) -> ResponseReturnValue:
+def _handle_alert_form(form: AlertForm, alert: Alert) -> ResponseReturnValue:
     if not form.validate_on_submit():
         return render_form("admin/alerts/form.html", form, alert=alert)
     form.apply_changes(alert)
     record_change(alert)
     db.session.add(alert)
-    return commit_and_redirect(describe_status(alert), url_for(".list_alerts"))
+    return commit_and_redirect(_describe_status(alert), url_for(".list_alerts"))
 
 
-def describe_status(alert: Alert) -> str:
+def _describe_status(alert: Alert) -> str:
     end = format_time(alert.ends_at) if alert.ends_at else "further notice"
     predicate = {
         AlertStatus.IN_FORCE: f"is in force until {end}",

@@ -24,15 +24,15 @@ BACK_OFFICE_PATH_PATTERN = re.compile(r"/admin/[\w/?&=%+.-]*", re.ASCII)
 blueprint = Blueprint("auth", __name__)
 
 
-def is_form_refused(response: Response) -> bool:
+def _is_form_refused(response: Response) -> bool:
     return response.status_code == HTTPStatus.UNPROCESSABLE_ENTITY
 
 
-def get_submitted_email() -> str:
+def _get_submitted_email() -> str:
     return normalise_email(request.form.get("email"))
 
 
-def get_next_path() -> str:
+def _get_next_path() -> str:
     """Return the `next` parameter if it stays in the back office, else the home page."""
     next_path = request.args.get("next", "")
     if BACK_OFFICE_PATH_PATTERN.fullmatch(next_path):
@@ -42,12 +42,12 @@ def get_next_path() -> str:
 
 @blueprint.route("/sign-in", methods=["GET", "POST"])
 @limiter.limit(ATTEMPT_LIMIT_PER_ADDRESS, methods=["POST"])
-@limiter.limit(FAILURE_LIMIT_PER_ADDRESS, methods=["POST"], deduct_when=is_form_refused)
+@limiter.limit(FAILURE_LIMIT_PER_ADDRESS, methods=["POST"], deduct_when=_is_form_refused)
 @limiter.limit(
     FAILURE_LIMIT_PER_ACCOUNT,
     methods=["POST"],
-    deduct_when=is_form_refused,
-    key_func=lambda: f"editor:{get_submitted_email()}",
+    deduct_when=_is_form_refused,
+    key_func=lambda: f"editor:{_get_submitted_email()}",
 )
 def sign_in() -> ResponseReturnValue:
     form = SignInForm()
@@ -55,7 +55,7 @@ def sign_in() -> ResponseReturnValue:
         if editor := authenticate_editor(form.data["email"], form.data["password"]):
             session.clear()
             login_user(editor)
-            return redirect(get_next_path(), HTTPStatus.SEE_OTHER)
+            return redirect(_get_next_path(), HTTPStatus.SEE_OTHER)
         add_field_error(form.password, "The e-mail address or the password is wrong.")
     return render_form("admin/auth/sign_in.html", form)
 
@@ -67,7 +67,7 @@ def sign_out() -> ResponseReturnValue:
 
 
 @blueprint.route("/password", methods=["GET", "POST"])
-@limiter.limit(FAILURE_LIMIT_PER_ADDRESS, methods=["POST"], deduct_when=is_form_refused)
+@limiter.limit(FAILURE_LIMIT_PER_ADDRESS, methods=["POST"], deduct_when=_is_form_refused)
 def change_password() -> ResponseReturnValue:
     form = ChangePasswordForm()
     if not form.validate_on_submit():

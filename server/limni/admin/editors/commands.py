@@ -14,7 +14,7 @@ from limni.organisations.queries import find_organisation
 editors_cli = AppGroup("editors", help="Manage back office editors.")
 
 
-def parse_email(text: str) -> str:
+def _parse_email(text: str) -> str:
     email = normalise_email(text)
     try:
         validate_email(email, check_deliverability=False)
@@ -23,7 +23,7 @@ def parse_email(text: str) -> str:
     return email
 
 
-def prompt_password() -> str:
+def _prompt_password() -> str:
     password: str = click.prompt("Password", hide_input=True, confirmation_prompt=True)
     if len(password) < MIN_PASSWORD_LENGTH:
         raise click.ClickException(
@@ -32,11 +32,11 @@ def prompt_password() -> str:
     return password
 
 
-def find_editor(email: str) -> Editor | None:
+def _find_editor(email: str) -> Editor | None:
     return db.session.scalar(select(Editor).filter_by(email=email))
 
 
-def resolve_organisation(name: str) -> Organisation:
+def _resolve_organisation(name: str) -> Organisation:
     """Return the organisation called `name`, or a new operator if there is no operator yet."""
     if not name:
         raise click.ClickException("--organisation is empty.")
@@ -53,7 +53,7 @@ def resolve_organisation(name: str) -> Organisation:
 
 
 @click.command("add")
-@click.argument("email", type=parse_email)
+@click.argument("email", type=_parse_email)
 @click.option(
     "--organisation",
     "organisation_name",
@@ -63,23 +63,23 @@ def resolve_organisation(name: str) -> Organisation:
 )
 def add_editor(email: str, organisation_name: str) -> None:
     """Create the editor EMAIL, prompting for the password."""
-    if find_editor(email):
+    if _find_editor(email):
         raise click.ClickException(f"Editor {email!r} already exists.")
-    editor = Editor(email=email, organisation=resolve_organisation(organisation_name.strip()))
-    set_password(editor, prompt_password())
+    editor = Editor(email=email, organisation=_resolve_organisation(organisation_name.strip()))
+    set_password(editor, _prompt_password())
     db.session.add(editor)
     db.session.commit()
     click.echo(f"Added editor {email} to {editor.organisation.name}.")
 
 
 @click.command("reset-password")
-@click.argument("email", type=parse_email)
+@click.argument("email", type=_parse_email)
 def reset_password(email: str) -> None:
     """Replace the password of the editor EMAIL, prompting for it."""
-    editor = find_editor(email)
+    editor = _find_editor(email)
     if editor is None:
         raise click.ClickException(f"Editor {email!r} does not exist.")
-    set_password(editor, prompt_password())
+    set_password(editor, _prompt_password())
     db.session.commit()
     click.echo(f"Reset the password of {email}.")
 

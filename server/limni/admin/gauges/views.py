@@ -68,7 +68,7 @@ def create_gauge() -> ResponseReturnValue:
         return render_form("admin/gauges/form.html", form, gauge=gauge)
     form.populate_obj(gauge)
     db.session.add(gauge)
-    return commit_and_redirect("Saved the gauge.", build_gauge_url(gauge))
+    return commit_and_redirect("Saved the gauge.", _build_gauge_url(gauge))
 
 
 @blueprint.route("/<gauge_id>/edit", methods=["GET", "POST"])
@@ -78,23 +78,23 @@ def edit_gauge(gauge_id: str) -> ResponseReturnValue:
     if not form.validate_on_submit():
         return render_form("admin/gauges/form.html", form, gauge=gauge)
     form.apply_changes()
-    return commit_and_redirect("Saved the gauge.", build_gauge_url(gauge))
+    return commit_and_redirect("Saved the gauge.", _build_gauge_url(gauge))
 
 
 @blueprint.post("/<gauge_id>/suspend")
 def suspend_gauge(gauge_id: str) -> ResponseReturnValue:
     gauge = load_changeable_row(Gauge, gauge_id)
     gauge.suspended = True
-    return commit_and_redirect("Suspended the gauge.", build_gauge_url(gauge))
+    return commit_and_redirect("Suspended the gauge.", _build_gauge_url(gauge))
 
 
 @blueprint.post("/<gauge_id>/resume")
 def resume_gauge(gauge_id: str) -> ResponseReturnValue:
     gauge = load_changeable_row(Gauge, gauge_id)
     if not VersionedForm(obj=gauge).validate():
-        return refuse_stale_action(build_gauge_url(gauge))
+        return refuse_stale_action(_build_gauge_url(gauge))
     gauge.suspended = False
-    return commit_and_redirect("The gauge rates its sites again.", build_gauge_url(gauge))
+    return commit_and_redirect("The gauge rates its sites again.", _build_gauge_url(gauge))
 
 
 @blueprint.route("/<gauge_id>/delete", methods=["GET", "POST"])
@@ -105,7 +105,7 @@ def delete_gauge(gauge_id: str) -> ResponseReturnValue:
         subject=f"the gauge {gauge.id}",
         consequences=[f"Its history of {format_count(reading_count, 'reading')} is deleted."],
         blockers=[f"The site “{site.name}” uses it." for site in list_gauge_sites(gauge)],
-        cancel_url=build_gauge_url(gauge),
+        cancel_url=_build_gauge_url(gauge),
     )
     return delete_after_confirmation(gauge, deletion, url_for(".list_gauges"))
 
@@ -122,7 +122,7 @@ def delete_readings(gauge_id: str) -> ResponseReturnValue:
     confirmation_form = FlaskForm()
     if confirmation_form.validate_on_submit():
         db.session.execute(delete(Reading).where(condition))
-        return commit_and_redirect(f"Deleted {subject}.", build_gauge_url(gauge))
+        return commit_and_redirect(f"Deleted {subject}.", _build_gauge_url(gauge))
     measures = " and ".join(range_form.data["measures"]).lower()
     start, end = (format_time(range_form.data[name]) for name in ("start", "end"))
     deletion = Deletion(
@@ -132,10 +132,10 @@ def delete_readings(gauge_id: str) -> ResponseReturnValue:
             "The newest reading that remains rates the gauge’s sites, and a source can send "
             "deleted readings again. If the fault continues, suspend the gauge too.",
         ],
-        cancel_url=build_gauge_url(gauge),
+        cancel_url=_build_gauge_url(gauge),
     )
     return render_deletion(confirmation_form, deletion)
 
 
-def build_gauge_url(gauge: Gauge) -> str:
+def _build_gauge_url(gauge: Gauge) -> str:
     return url_for(".show_gauge", gauge_id=gauge.id)

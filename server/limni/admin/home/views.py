@@ -27,22 +27,22 @@ blueprint = Blueprint("home", __name__)
 
 @blueprint.get("/")
 def show_home() -> ResponseReturnValue:
-    stale_gauges = load_panel(select_gauges().where(build_stale_condition()))
+    stale_gauges = _load_panel(select_gauges().where(build_stale_condition()))
     return render_template(
         "admin/home/index.html",
         now=get_current_time(),
         sources=list_sources(),
-        alerts=load_panel(select_alerts().where(build_status_condition(AlertStatus.IN_FORCE))),
+        alerts=_load_panel(select_alerts().where(build_status_condition(AlertStatus.IN_FORCE))),
         stale_gauges=stale_gauges,
-        suspended_gauges=load_panel(
+        suspended_gauges=_load_panel(
             select_gauges().where(Gauge.suspended, build_relevant_condition())
         ),
-        unrated_sites=load_panel(select_sites().where(build_missing_threshold_condition())),
+        unrated_sites=_load_panel(select_sites().where(build_missing_threshold_condition())),
         latest_readings=index_latest_readings(stale_gauges),
         has_sites=count_rows(Site) > 0,
     )
 
 
-def load_panel(query: Select[Any]) -> Pagination:
+def _load_panel(query: Select[Any]) -> Pagination:
     """Return the first rows of `query`, with their total count."""
     return db.paginate(query, page=1, per_page=PANEL_ROW_COUNT)

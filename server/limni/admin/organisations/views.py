@@ -39,12 +39,12 @@ def list_organisations() -> ResponseReturnValue:
 
 @blueprint.route("/new", methods=["GET", "POST"])
 def create_partner() -> ResponseReturnValue:
-    return handle_organisation_form(Organisation(kind=OrganisationKind.PARTNER))
+    return _handle_organisation_form(Organisation(kind=OrganisationKind.PARTNER))
 
 
 @blueprint.route("/<uuid:organisation_id>/edit", methods=["GET", "POST"])
 def edit_organisation(organisation_id: uuid.UUID) -> ResponseReturnValue:
-    return handle_organisation_form(load_row(Organisation, organisation_id))
+    return _handle_organisation_form(load_row(Organisation, organisation_id))
 
 
 @blueprint.route("/<uuid:organisation_id>/delete", methods=["GET", "POST"])
@@ -56,13 +56,13 @@ def delete_organisation(organisation_id: uuid.UUID) -> ResponseReturnValue:
             "It leaves the app’s About screen, and its feed is no longer pulled.",
             *(f"Its editor {editor.email} is deleted." for editor in organisation.editors),
         ],
-        blockers=list_deletion_blockers(organisation),
+        blockers=_list_deletion_blockers(organisation),
         cancel_url=url_for(".edit_organisation", organisation_id=organisation.id),
     )
     return delete_after_confirmation(organisation, deletion, url_for(".list_organisations"))
 
 
-def handle_organisation_form(organisation: Organisation) -> ResponseReturnValue:
+def _handle_organisation_form(organisation: Organisation) -> ResponseReturnValue:
     form = OrganisationForm(obj=organisation)
     if not form.validate_on_submit():
         return render_form("admin/organisations/form.html", form, organisation=organisation)
@@ -71,7 +71,7 @@ def handle_organisation_form(organisation: Organisation) -> ResponseReturnValue:
     return commit_and_redirect(f"Saved “{organisation.name}”.", url_for(".list_organisations"))
 
 
-def list_deletion_blockers(organisation: Organisation) -> list[str]:
+def _list_deletion_blockers(organisation: Organisation) -> list[str]:
     if organisation.kind is OrganisationKind.OPERATOR:
         return ["It is the operator."]
     row_counts = {

@@ -31,9 +31,9 @@ blueprint = Blueprint("photos", __name__, url_prefix="/sites/<uuid:site_id>")
 def edit_photos(site_id: uuid.UUID) -> ResponseReturnValue:
     site = load_changeable_row(Site, site_id)
     form = PhotosForm(site)
-    if form.validate_on_submit() and (image_keys := store_photos(form)):
+    if form.validate_on_submit() and (image_keys := _store_photos(form)):
         site.photos.extend(Photo(image_key=image_key) for image_key in image_keys)
-        renumber_photos(site.photos)
+        _renumber_photos(site.photos)
         message = f"Added {format_count(len(image_keys), 'photo')}."
         if not form.errors:
             return commit_and_redirect(message, url_for(".edit_photos", site_id=site.id))
@@ -45,17 +45,17 @@ def edit_photos(site_id: uuid.UUID) -> ResponseReturnValue:
 @blueprint.post("/photos/<int:photo_id>/position/<int(max=999):index>")
 def move_photo(site_id: uuid.UUID, photo_id: int, index: int) -> ResponseReturnValue:
     site = load_changeable_row(Site, site_id)
-    moved_photo = get_photo(site, photo_id)
+    moved_photo = _get_photo(site, photo_id)
     photos = [photo for photo in site.photos if photo is not moved_photo]
     photos.insert(index, moved_photo)
-    renumber_photos(photos)
+    _renumber_photos(photos)
     return commit_and_redirect("Moved the photo.", url_for(".edit_photos", site_id=site.id))
 
 
 @blueprint.route("/photos/<int:photo_id>/delete", methods=["GET", "POST"])
 def delete_photo(site_id: uuid.UUID, photo_id: int) -> ResponseReturnValue:
     site = load_changeable_row(Site, site_id)
-    photo = get_photo(site, photo_id)
+    photo = _get_photo(site, photo_id)
     gallery_url = url_for(".edit_photos", site_id=site.id)
     deletion = Deletion(
         subject=f"photo {site.photos.index(photo) + 1} of “{site.name}”",
@@ -72,7 +72,7 @@ def edit_access_plan(site_id: uuid.UUID) -> ResponseReturnValue:
     form = AccessPlanForm(obj=site)
     if form.validate_on_submit():
         try:
-            return save_access_plan(site, store_image(form.access_plan.data.stream))
+            return _save_access_plan(site, store_image(form.access_plan.data.stream))
         except ImageError as error:
             add_field_error(form.access_plan, str(error))
     return render_form("admin/photos/access_plan.html", form, site=site)
@@ -83,7 +83,7 @@ def delete_access_plan(site_id: uuid.UUID) -> ResponseReturnValue:
     site = load_changeable_row(Site, site_id)
     form = VersionedForm(obj=site)
     if form.validate_on_submit():
-        return save_access_plan(site, None)
+        return _save_access_plan(site, None)
     deletion = Deletion(
         subject=f"the access plan of “{site.name}”",
         consequences=["The plan leaves the site’s Access tab. The parking point stays."],
@@ -93,14 +93,14 @@ def delete_access_plan(site_id: uuid.UUID) -> ResponseReturnValue:
     return render_deletion(form, deletion)
 
 
-def get_photo(site: Site, photo_id: int) -> Photo:
+def _get_photo(site: Site, photo_id: int) -> Photo:
     photo = next((photo for photo in site.photos if photo.id == photo_id), None)
     if photo is None:
         abort(HTTPStatus.NOT_FOUND)
     return photo
 
 
-def store_photos(form: PhotosForm) -> list[str]:
+def _store_photos(form: PhotosForm) -> list[str]:
     """Store the valid images and return their keys. Each refused file adds a field error."""
     image_keys = []
     for file in form.photos.data:
@@ -111,12 +111,12 @@ def store_photos(form: PhotosForm) -> list[str]:
     return image_keys
 
 
-def renumber_photos(photos: list[Photo]) -> None:
+def _renumber_photos(photos: list[Photo]) -> None:
     for position, photo in enumerate(photos):
         photo.position = position
 
 
-def save_access_plan(site: Site, image_key: str | None) -> ResponseReturnValue:
+def _save_access_plan(site: Site, image_key: str | None) -> ResponseReturnValue:
     site.access_plan_key = image_key
     record_change(site)
     message = "Saved the access plan." if image_key else "Deleted the access plan."

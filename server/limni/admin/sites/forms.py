@@ -28,7 +28,7 @@ LATITUDE_RANGE = NumberRange(-90, 90, "A latitude is from −90 to 90.")
 LONGITUDE_RANGE = NumberRange(-180, 180, "A longitude is from −180 to 180.")
 
 
-def build_gauge_field(measure: Measure) -> SelectField:
+def _build_gauge_field(measure: Measure) -> SelectField:
     return SelectField(
         f"{get_label(measure)} gauge",
         coerce=strip_optional_text,
@@ -62,8 +62,8 @@ class SiteForm(VersionedForm):
     lon = DecimalCommaField("Longitude", [InputRequired(), LONGITUDE_RANGE])
     parking_lat = DecimalCommaField("Parking latitude", [Optional(), LATITUDE_RANGE])
     parking_lon = DecimalCommaField("Parking longitude", [Optional(), LONGITUDE_RANGE])
-    level_gauge_id = build_gauge_field(Measure.LEVEL)
-    flow_gauge_id = build_gauge_field(Measure.FLOW)
+    level_gauge_id = _build_gauge_field(Measure.LEVEL)
+    flow_gauge_id = _build_gauge_field(Measure.FLOW)
     confirmed_deletions = CheckboxListField("Thresholds to delete", validate_choice=False)
 
     def __init__(self, site: Site) -> None:

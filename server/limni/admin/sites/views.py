@@ -64,12 +64,12 @@ def show_site(site_id: uuid.UUID) -> ResponseReturnValue:
 @blueprint.route("/new", methods=["GET", "POST"])
 def create_site() -> ResponseReturnValue:
     organisation_id = get_current_editor().organisation_id
-    return handle_site_form(Site(organisation_id=organisation_id, kind=SiteKind.RIVER))
+    return _handle_site_form(Site(organisation_id=organisation_id, kind=SiteKind.RIVER))
 
 
 @blueprint.route("/<uuid:site_id>/edit", methods=["GET", "POST"])
 def edit_site(site_id: uuid.UUID) -> ResponseReturnValue:
-    return handle_site_form(load_changeable_row(Site, site_id))
+    return _handle_site_form(load_changeable_row(Site, site_id))
 
 
 @blueprint.route("/<uuid:site_id>/delete", methods=["GET", "POST"])
@@ -77,7 +77,7 @@ def delete_site(site_id: uuid.UUID) -> ResponseReturnValue:
     site = load_changeable_row(Site, site_id)
     alerts = list_site_alerts(site)
     orphaned_alerts = [alert for alert in alerts if alert.sites == [site] and can_change(alert)]
-    consequences = list_deletion_consequences(site)
+    consequences = _list_deletion_consequences(site)
     consequences += [f"Its alert “{alert.title}” is deleted." for alert in orphaned_alerts]
     if remaining_count := len(alerts) - len(orphaned_alerts):
         consequences.append(f"It is removed from {format_count(remaining_count, 'other alert')}.")
@@ -95,7 +95,7 @@ def delete_site(site_id: uuid.UUID) -> ResponseReturnValue:
     return delete_after_confirmation(site, deletion, url_for(".list_sites"), orphaned_alerts)
 
 
-def handle_site_form(site: Site) -> ResponseReturnValue:
+def _handle_site_form(site: Site) -> ResponseReturnValue:
     form = SiteForm(site)
     if not form.validate_on_submit():
         return render_form("admin/sites/form.html", form, site=site)
@@ -106,7 +106,7 @@ def handle_site_form(site: Site) -> ResponseReturnValue:
     return commit_and_redirect("Saved the site.", url_for(".show_site", site_id=site.id))
 
 
-def list_deletion_consequences(site: Site) -> list[str]:
+def _list_deletion_consequences(site: Site) -> list[str]:
     consequences = ["It leaves the map and every user’s favourites."]
     consequences += [f"Its {get_label(row.activity)} bands are deleted." for row in site.thresholds]
     if site.photos:

@@ -30,7 +30,7 @@ blueprint = Blueprint(
 
 @blueprint.route("", methods=["GET", "POST"])
 def edit_threshold(site_id: uuid.UUID, activity: str) -> ResponseReturnValue:
-    site, threshold = load_threshold(site_id, activity)
+    site, threshold = _load_threshold(site_id, activity)
     form = ThresholdForm(site, threshold)
     if not form.validate_on_submit():
         bands = threshold.bands if threshold and not form.is_submitted() else form.valid_bands
@@ -57,7 +57,7 @@ def edit_threshold(site_id: uuid.UUID, activity: str) -> ResponseReturnValue:
 @blueprint.post("/preview")
 def preview_threshold(site_id: uuid.UUID, activity: str) -> ResponseReturnValue:
     """Render the chart of the bands being typed, storing nothing."""
-    form = ThresholdForm(*load_threshold(site_id, activity))
+    form = ThresholdForm(*_load_threshold(site_id, activity))
     form.validate()
     return render_template(
         "admin/thresholds/preview.html",
@@ -69,7 +69,7 @@ def preview_threshold(site_id: uuid.UUID, activity: str) -> ResponseReturnValue:
 
 @blueprint.route("/delete", methods=["GET", "POST"])
 def delete_threshold(site_id: uuid.UUID, activity: str) -> ResponseReturnValue:
-    site, threshold = load_threshold(site_id, activity)
+    site, threshold = _load_threshold(site_id, activity)
     if threshold is None:
         abort(HTTPStatus.NOT_FOUND)
     site_url = url_for("admin.sites.show_site", site_id=site.id)
@@ -81,7 +81,7 @@ def delete_threshold(site_id: uuid.UUID, activity: str) -> ResponseReturnValue:
     return delete_after_confirmation(threshold, deletion, site_url)
 
 
-def load_threshold(site_id: uuid.UUID, activity: str) -> tuple[Site, Threshold | None]:
+def _load_threshold(site_id: uuid.UUID, activity: str) -> tuple[Site, Threshold | None]:
     """Return the site and its threshold for `activity`, which the site must offer."""
     site = load_changeable_row(Site, site_id)
     if activity not in ACTIVITIES_BY_KIND[site.kind]:

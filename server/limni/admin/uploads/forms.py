@@ -23,7 +23,7 @@ TIMEZONE_CHOICES = [
 ]
 
 
-def build_unit_field(measure: Measure) -> SelectField:
+def _build_unit_field(measure: Measure) -> SelectField:
     units = [SelectChoice(unit, unit.label) for unit in SourceUnit if unit.measure is measure]
     choices = [SelectChoice("", "As in the file"), *units]
     return SelectField(f"{get_label(measure)} unit", choices=choices, default="")
@@ -39,8 +39,8 @@ class ImportOptionsForm(FlaskForm):
         default="",
         description="Choose one if the file has no station column.",
     )
-    level_unit = build_unit_field(Measure.LEVEL)
-    flow_unit = build_unit_field(Measure.FLOW)
+    level_unit = _build_unit_field(Measure.LEVEL)
+    flow_unit = _build_unit_field(Measure.FLOW)
     timezone = SelectField("Time zone", choices=TIMEZONE_CHOICES, default="")
 
     def build_query_parameters(self) -> dict[str, str]:

@@ -56,11 +56,11 @@ def import_upload(upload_id: uuid.UUID) -> ResponseReturnValue:
                 )
             preview = preview_upload(upload_id, arguments)
         except ReadingsFileError as error:
-            add_file_error(form, error)
+            _add_file_error(form, error)
     return render_form("admin/uploads/preview.html", form, filename=filename, preview=preview)
 
 
-def add_file_error(form: ImportOptionsForm, error: ReadingsFileError) -> None:
+def _add_file_error(form: ImportOptionsForm, error: ReadingsFileError) -> None:
     """Show the parser's message, and mark the options that can resolve it."""
     form.form_errors.append(str(error))
     match error:

@@ -40,17 +40,17 @@ def list_webcams() -> ResponseReturnValue:
 
 @blueprint.route("/new", methods=["GET", "POST"])
 def create_webcam() -> ResponseReturnValue:
-    return handle_webcam_form(Webcam(site_id=request.args.get("site_id", type=uuid.UUID)))
+    return _handle_webcam_form(Webcam(site_id=request.args.get("site_id", type=uuid.UUID)))
 
 
 @blueprint.route("/<uuid:webcam_id>/edit", methods=["GET", "POST"])
 def edit_webcam(webcam_id: uuid.UUID) -> ResponseReturnValue:
-    return handle_webcam_form(load_changeable_webcam(webcam_id))
+    return _handle_webcam_form(_load_changeable_webcam(webcam_id))
 
 
 @blueprint.route("/<uuid:webcam_id>/delete", methods=["GET", "POST"])
 def delete_webcam(webcam_id: uuid.UUID) -> ResponseReturnValue:
-    webcam = load_changeable_webcam(webcam_id)
+    webcam = _load_changeable_webcam(webcam_id)
     deletion = Deletion(
         subject=f"the webcam of “{webcam.site.name}”",
         consequences=["Its last image is deleted, and the site loses its Webcam tab in the app."],
@@ -59,13 +59,13 @@ def delete_webcam(webcam_id: uuid.UUID) -> ResponseReturnValue:
     return delete_after_confirmation(webcam, deletion, url_for(".list_webcams"))
 
 
-def load_changeable_webcam(webcam_id: uuid.UUID) -> Webcam:
+def _load_changeable_webcam(webcam_id: uuid.UUID) -> Webcam:
     webcam = load_row(Webcam, webcam_id)
     require_change_permission(webcam.site)
     return webcam
 
 
-def handle_webcam_form(webcam: Webcam) -> ResponseReturnValue:
+def _handle_webcam_form(webcam: Webcam) -> ResponseReturnValue:
     form = WebcamForm(webcam)
     if not form.validate_on_submit():
         return render_form("admin/webcams/form.html", form, webcam=webcam)

@@ -83,14 +83,14 @@ def check_date_order(line_numbers: Mapping[str, int], *, uses_12_hour_clock: boo
         # Consecutive days read in the wrong order are months or years apart.
         if has_us_format or _compute_span_days(other_dates) < _compute_span_days(day_first_dates):
             raise ReadingsFileError(
-                f"{location} could be {format_date(day_first_date)} or "
-                f"{format_date(other_date)}. {DATE_FORMAT_ADVICE}"
+                f"{location} could be {_format_date(day_first_date)} or "
+                f"{_format_date(other_date)}. {DATE_FORMAT_ADVICE}"
             )
-        note = f"Dates are read day first: {text} is {format_date(day_first_date)}."
+        note = f"Dates are read day first: {text} is {_format_date(day_first_date)}."
     return note
 
 
-def format_date(day: date) -> str:
+def _format_date(day: date) -> str:
     return f"{day.day} {day:%B %Y}"
 
 
