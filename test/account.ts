@@ -1,12 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import type { Services } from '@/services/services';
 import { signIn } from '@/sync/account/accountActions';
 import { syncAccount } from '@/sync/account/syncAccount';
 
 import { VALID_CODE } from './fakes/fakeAccountApi';
 import { createFakeServices } from './fakes/fakeServices';
-import { advanceTime } from './render';
 
 /** Signs in and waits for the first sync. Returns the fake services. */
 export async function signInAndSync(overrides: Partial<Services> = {}) {
@@ -14,10 +11,4 @@ export async function signInAndSync(overrides: Partial<Services> = {}) {
   await signIn(services, VALID_CODE);
   await syncAccount(services);
   return services;
-}
-
-/** Presses a control of any role, such as a tab, a switch or a radio button. */
-export async function pressControl(label: string | RegExp) {
-  fireEvent.press(screen.getByLabelText(label));
-  await advanceTime();
 }

@@ -13,9 +13,22 @@ export async function advanceTime(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
+async function pressElement(element) {
+  fireEvent.press(element);
   await advanceTime();
+}
+
+export function pressControl(role: string, name: string | RegExp) {
+  return pressElement(screen.getByRole(role, { name }));
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
+}
+
+/** Presses a control of any role. The role of a bottom tab depends on the platform. */
+export function pressByLabel(label: string | RegExp) {
+  return pressElement(screen.getByLabelText(label));
 }
 
 /** Renders one component inside the providers, with no navigator. Returns the fake services. */

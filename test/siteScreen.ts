@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { buildSiteLink } from '@/app/deepLinks';
@@ -23,11 +23,6 @@ export async function openSiteTab(name: SiteTabName, overrides: Partial<Services
   const services = await openSiteScreen(overrides);
   await pressControl('tab', name);
   return services;
-}
-
-export async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
 }
 
 export async function disconnectNetwork({ launchApi, network }) {

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { ImageViewerParams } from '@/components/screens/imageViewer/ImageViewerScreen';
-import type { Town } from '@/domain/gazetteer';
+import type { Town } from '@/domain/map/gazetteer';
 import type { LocationResult } from '@/services/location';
 
 export type TabParamList = {

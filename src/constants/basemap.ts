@@ -1,5 +1,5 @@
-import type { CameraLimits } from '@/domain/camera';
-import { getBoundsCenter } from '@/domain/geography';
+import type { CameraLimits } from '@/domain/map/camera';
+import { getBoundsCenter } from '@/domain/map/geography';
 import manifest from '@assets/basemap/manifest.json';
 
 export const BASEMAP = manifest;

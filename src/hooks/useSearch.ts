@@ -3,8 +3,8 @@ import { useEffect, useState } from 'react';
 
 import type { Site } from '@/api/types';
 import { useServices } from '@/context/ServicesContext';
-import { parseGazetteer, type Town } from '@/domain/gazetteer';
-import { buildSearchIndex, findMatches, type SearchIndex } from '@/domain/search';
+import { parseGazetteer, type Town } from '@/domain/map/gazetteer';
+import { buildSearchIndex, findMatches, type SearchIndex } from '@/domain/map/search';
 import type { GazetteerService } from '@/services/gazetteer';
 
 import { useLaunchItems, type LoadStatus } from './useLaunchData';

@@ -3,7 +3,7 @@ import type { ComponentType, Ref } from 'react';
 import type { Position } from '@/api/types';
 import type { Palette } from '@/constants/colors/palette';
 import type { MarkerIcon } from '@/constants/markerImages';
-import type { CameraTarget, Viewport } from '@/domain/camera';
+import type { CameraTarget, Viewport } from '@/domain/map/camera';
 
 /** Holds only primitives, so that a shallow comparison detects an unchanged marker. */
 export interface MapMarker extends Position {

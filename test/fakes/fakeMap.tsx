@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react'
 import { Pressable, View } from 'react-native';
 
 import { CAMERA_LIMITS } from '@/constants/basemap';
-import { fitCamera, type Camera } from '@/domain/camera';
+import { fitCamera, type Camera } from '@/domain/map/camera';
 import type { MapSurfaceProps } from '@/services/map';
 
 const SIZE = { width: 390, height: 754 };

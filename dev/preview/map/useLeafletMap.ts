@@ -10,7 +10,7 @@ import {
 
 import type { Position } from '@/api/types';
 import { CAMERA_LIMITS } from '@/constants/basemap';
-import { clampCamera, fitCamera, type Camera, type Size } from '@/domain/camera';
+import { clampCamera, fitCamera, type Camera, type Size } from '@/domain/map/camera';
 import type { MapSurfaceProps } from '@/services/map';
 
 function createMap(container: HTMLElement): LeafletMap {

@@ -3,7 +3,7 @@ import { SectionList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Site } from '@/api/types';
-import type { Town } from '@/domain/gazetteer';
+import type { Town } from '@/domain/map/gazetteer';
 import { useLoadStatus } from '@/hooks/useLaunchData';
 import { useSearch } from '@/hooks/useSearch';
 

@@ -5,7 +5,7 @@ import { IconBadge } from '@/components/badges/IconBadge';
 import { Touchable } from '@/components/buttons/Touchable';
 import { AppText } from '@/components/text/AppText';
 import { SPACING } from '@/constants/layout';
-import type { Town } from '@/domain/gazetteer';
+import type { Town } from '@/domain/map/gazetteer';
 
 export function TownRow({ town, onPress }: { town: Town; onPress: () => void }): ReactElement {
   return (

@@ -8,7 +8,7 @@ import { SearchField } from '@/components/search/SearchField';
 import { SearchResultList } from '@/components/search/SearchResultList';
 import { SPACING } from '@/constants/layout';
 import { usePalette } from '@/context/ThemeContext';
-import type { Town } from '@/domain/gazetteer';
+import type { Town } from '@/domain/map/gazetteer';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 
 interface StartSearchProps {

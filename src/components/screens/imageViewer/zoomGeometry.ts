@@ -1,7 +1,7 @@
 import { clamp } from 'react-native-reanimated';
 
-import type { Size } from '@/domain/camera';
-import type { Point } from '@/domain/geography';
+import type { Size } from '@/domain/map/camera';
+import type { Point } from '@/domain/map/geography';
 
 /** `x` and `y` offset the image's centre from the viewport's centre, in points. */
 type ZoomTransform = { scale: number; x: number; y: number };

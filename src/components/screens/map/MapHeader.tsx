@@ -12,7 +12,7 @@ import { searchBarStyles } from '@/components/search/searchBarStyles';
 import { AppText } from '@/components/text/AppText';
 import { COMPACT_MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/layout';
 import { usePalette } from '@/context/ThemeContext';
-import type { Town } from '@/domain/gazetteer';
+import type { Town } from '@/domain/map/gazetteer';
 
 interface MapHeaderProps {
   town: Town | undefined;

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Site } from '@/api/types';
 import { usePalette } from '@/context/ThemeContext';
 import { offersActivity } from '@/domain/activities';
-import type { Town } from '@/domain/gazetteer';
+import type { Town } from '@/domain/map/gazetteer';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useLaunchItems } from '@/hooks/useLaunchData';
 import { useSelectedActivity } from '@/hooks/useSelectedActivity';

@@ -9,8 +9,8 @@ import { AppText } from '@/components/text/AppText';
 import { OfflineBanner } from '@/components/toast/OfflineBanner';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { usePalette } from '@/context/ThemeContext';
-import { buildPadding, getViewportBounds, type Viewport } from '@/domain/camera';
-import { containsPosition, getDistanceMeters } from '@/domain/geography';
+import { buildPadding, getViewportBounds, type Viewport } from '@/domain/map/camera';
+import { containsPosition, getDistanceMeters } from '@/domain/map/geography';
 import { useLoadStatus } from '@/hooks/useLaunchData';
 
 import { FloatingPill } from './FloatingPill';

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import type { Site } from '@/api/types';
 import { MapView } from '@/components/map/MapView';
-import { buildSiteFeature } from '@/domain/clusters';
-import type { Town } from '@/domain/gazetteer';
+import { buildSiteFeature } from '@/domain/map/clusters';
+import type { Town } from '@/domain/map/gazetteer';
 import type { MapHandle } from '@/services/map';
 
 import type { MapCamera } from './useMapCamera';

@@ -2,8 +2,8 @@ import type { TFunction } from 'i18next';
 
 import type { ActivityCode } from '@/api/types';
 import { assessSite, type ConditionsIndex } from '@/domain/assessment';
-import type { MapFeature } from '@/domain/clusters';
-import { getClusterIcon, getSiteIcon } from '@/domain/markerIcons';
+import type { MapFeature } from '@/domain/map/clusters';
+import { getClusterIcon, getSiteIcon } from '@/domain/map/markerIcons';
 import type { MapMarker } from '@/services/map';
 import type { Formatters } from '@/utils/formatters';
 

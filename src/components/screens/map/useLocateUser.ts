@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Position } from '@/api/types';
 import { CAMERA_LIMITS } from '@/constants/basemap';
 import { useServices } from '@/context/ServicesContext';
-import { containsPosition } from '@/domain/geography';
+import { containsPosition } from '@/domain/map/geography';
 import { useLocationRequest } from '@/hooks/useLocationRequest';
 import { hideSnackbar, showSnackbar } from '@/stores/snackbarStore';
 

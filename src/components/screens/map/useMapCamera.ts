@@ -3,8 +3,8 @@ import type { LayoutChangeEvent, LayoutRectangle } from 'react-native';
 
 import type { Position } from '@/api/types';
 import { BASEMAP } from '@/constants/basemap';
-import { getViewportBounds, type Padding, type Viewport } from '@/domain/camera';
-import { containsPosition } from '@/domain/geography';
+import { getViewportBounds, type Padding, type Viewport } from '@/domain/map/camera';
+import { containsPosition } from '@/domain/map/geography';
 import type { MapHandle } from '@/services/map';
 
 export interface MapCamera {

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import type { Site } from '@/api/types';
 import { CAMERA_LIMITS } from '@/constants/basemap';
-import type { Viewport } from '@/domain/camera';
+import type { Viewport } from '@/domain/map/camera';
 import {
   buildClusterIndex,
   getClusterLevel,
@@ -10,7 +10,7 @@ import {
   listMapFeatures,
   type ClusterFeature,
   type MapFeature,
-} from '@/domain/clusters';
+} from '@/domain/map/clusters';
 
 interface MapFeatures {
   features: MapFeature[];

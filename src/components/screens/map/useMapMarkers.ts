@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import type { MapFeature } from '@/domain/clusters';
-import type { Town } from '@/domain/gazetteer';
+import type { MapFeature } from '@/domain/map/clusters';
+import type { Town } from '@/domain/map/gazetteer';
 import { useConditionsIndex } from '@/hooks/useConditionsIndex';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';

@@ -2,8 +2,8 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { Site } from '@/api/types';
 import { BASEMAP, CAMERA_LIMITS, REGION_CENTER } from '@/constants/basemap';
-import type { CameraTarget, Padding } from '@/domain/camera';
-import { containsPosition } from '@/domain/geography';
+import type { CameraTarget, Padding } from '@/domain/map/camera';
+import { containsPosition } from '@/domain/map/geography';
 import { useLaunchItems } from '@/hooks/useLaunchData';
 
 import type { MapCamera } from './useMapCamera';

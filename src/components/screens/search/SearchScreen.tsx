@@ -11,7 +11,7 @@ import { RoundButton } from '@/components/buttons/RoundButton';
 import { SearchField } from '@/components/search/SearchField';
 import { SearchResultList } from '@/components/search/SearchResultList';
 import { SPACING } from '@/constants/layout';
-import type { Town } from '@/domain/gazetteer';
+import type { Town } from '@/domain/map/gazetteer';
 
 export function SearchScreen(): ReactElement {
   const { t } = useTranslation();

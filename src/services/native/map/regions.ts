@@ -2,8 +2,8 @@ import { Platform } from 'react-native';
 import type { LatLng, Region } from 'react-native-maps';
 
 import type { Position } from '@/api/types';
-import type { Camera, Size } from '@/domain/camera';
-import { getWorldSize, projectPosition, unprojectPoint } from '@/domain/geography';
+import type { Camera, Size } from '@/domain/map/camera';
+import { getWorldSize, projectPosition, unprojectPoint } from '@/domain/map/geography';
 
 /** A map fits the whole of a region. With a negligible height, the width alone sets the zoom. */
 const NEGLIGIBLE_LATITUDE_DELTA = 0.0001;

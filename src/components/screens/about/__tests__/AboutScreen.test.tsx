@@ -1,14 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '@test/account';
 import { createFailingLaunchApi } from '@test/fakes/fakeLaunchApi';
 import { cacheLaunchData } from '@test/launchData';
-import { renderApp } from '@test/render';
+import { pressByLabel, renderApp } from '@test/render';
 
 async function openAbout(overrides = {}) {
   const services = await renderApp(overrides);
-  await pressControl('Account');
-  await pressControl('About Limni');
+  await pressByLabel('Account');
+  await pressByLabel('About Limni');
   return services;
 }
 
@@ -19,7 +18,7 @@ it('opens the website of a partner from the server', async () => {
   });
   const { links } = await openAbout();
 
-  await pressControl('Canoe club');
+  await pressByLabel('Canoe club');
 
   expect(links.openUrl).toHaveBeenCalledWith(websiteUrl);
 });

@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl, signInAndSync } from '@test/account';
+import { signInAndSync } from '@test/account';
 import { TOKEN } from '@test/fakes/fakeAccountApi';
 import { createFakeNotifications } from '@test/fakes/fakeNotifications';
-import { renderApp } from '@test/render';
+import { pressByLabel, renderApp } from '@test/render';
 
 const ALERT_SWITCH = 'Alerts on favourites';
 
 async function openAccount(overrides = {}) {
   const services = await renderApp(overrides);
-  await pressControl('Account');
+  await pressByLabel('Account');
   return services;
 }
 
@@ -27,7 +27,7 @@ it('says what signing in gives, in place of the notification switches', async ()
 it('applies the chosen theme', async () => {
   const { appearance } = await openAccount();
 
-  await pressControl('Dark');
+  await pressByLabel('Dark');
 
   expect(appearance.applyTheme).toHaveBeenLastCalledWith('dark');
 });
@@ -35,7 +35,7 @@ it('applies the chosen theme', async () => {
 it('applies the chosen language', async () => {
   await openAccount();
 
-  await pressControl('Français');
+  await pressByLabel('Français');
 
   expect(screen.getByRole('heading', { name: 'Compte' })).toBeOnTheScreen();
 });
@@ -43,7 +43,7 @@ it('applies the chosen language', async () => {
 it('requests permission and schedules the check when a switch is turned on', async () => {
   const { backgroundTask, notifications } = await openSignedInAccount();
 
-  await pressControl(ALERT_SWITCH);
+  await pressByLabel(ALERT_SWITCH);
 
   expect(screen.getByRole('switch', { name: ALERT_SWITCH })).toBeChecked();
   expect(notifications.requestPermission).toHaveBeenCalled();
@@ -54,7 +54,7 @@ it('turns the switch back and says so when saving fails', async () => {
   const { accountApi } = await openSignedInAccount();
   accountApi.updateProfile.mockRejectedValue(new Error('Network Error'));
 
-  await pressControl(ALERT_SWITCH);
+  await pressByLabel(ALERT_SWITCH);
 
   expect(screen.getByRole('switch', { name: ALERT_SWITCH })).not.toBeChecked();
   expect(screen.getByText(/^Couldn’t save this setting/)).toBeOnTheScreen();
@@ -62,18 +62,18 @@ it('turns the switch back and says so when saving fails', async () => {
 
 it('opens the system settings from the hint when permission is denied', async () => {
   const { links } = await openSignedInAccount({ notifications: createFakeNotifications('denied') });
-  await pressControl(ALERT_SWITCH);
+  await pressByLabel(ALERT_SWITCH);
 
-  await pressControl('Enable in settings');
+  await pressByLabel('Enable in settings');
 
   expect(links.openSettings).toHaveBeenCalled();
 });
 
 it('revokes the token and cancels the check on sign-out', async () => {
   const { accountApi, backgroundTask } = await openSignedInAccount();
-  await pressControl(ALERT_SWITCH);
+  await pressByLabel(ALERT_SWITCH);
 
-  await pressControl('Sign out');
+  await pressByLabel('Sign out');
 
   expect(accountApi.revokeToken).toHaveBeenCalledWith(TOKEN);
   expect(backgroundTask.setEnabled).toHaveBeenLastCalledWith(false);
@@ -81,9 +81,9 @@ it('revokes the token and cancels the check on sign-out', async () => {
 
 it('deletes nothing when the confirmation is cancelled', async () => {
   const { accountApi } = await openSignedInAccount();
-  await pressControl('Delete account');
+  await pressByLabel('Delete account');
 
-  await pressControl('Cancel');
+  await pressByLabel('Cancel');
 
   expect(accountApi.deleteAccount).not.toHaveBeenCalled();
   expect(screen.queryByText('Delete your account?')).toBeNull();
@@ -92,9 +92,9 @@ it('deletes nothing when the confirmation is cancelled', async () => {
 it('shows the failure in the dialog when deletion fails', async () => {
   const { accountApi } = await openSignedInAccount();
   accountApi.deleteAccount.mockRejectedValue(new Error('Network Error'));
-  await pressControl('Delete account');
+  await pressByLabel('Delete account');
 
-  await pressControl('Delete permanently');
+  await pressByLabel('Delete permanently');
 
   expect(screen.getByText(/^Couldn’t delete your account/)).toBeOnTheScreen();
 });

@@ -1,18 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { addFavourite } from '@/stores/favouritesStore';
-import { pressControl } from '@test/account';
 import { buildAlert, buildSite, buildTimestamp } from '@test/factories';
 import { createFailingLaunchApi } from '@test/fakes/fakeLaunchApi';
 import { cacheLaunchData } from '@test/launchData';
-import { advanceTime, pressButton, renderApp } from '@test/render';
+import { advanceTime, pressButton, pressByLabel, renderApp } from '@test/render';
 
 const SITE_NAMES = ['Argentat', 'Beaulieu', 'Souillac', 'Espalion', 'Peyrissac'];
 const SITES = SITE_NAMES.map((name) => buildSite({ id: name, name }));
 
 async function openAlertsScreen(services = {}) {
   await renderApp(services);
-  await pressControl(/^Alerts(, \d+ in force)?$/);
+  await pressByLabel(/^Alerts(, \d+ in force)?$/);
 }
 
 function listHeadings() {
@@ -98,7 +97,7 @@ describe('the favourites filter', () => {
     addFavourite('Beaulieu');
     await openAlertsScreen();
 
-    await pressControl('Favourites only');
+    await pressByLabel('Favourites only');
 
     expect(listHeadings()).toEqual(['Alerts', 'Upstream works']);
   });
@@ -107,7 +106,7 @@ describe('the favourites filter', () => {
     addFavourite('Espalion');
     await openAlertsScreen();
 
-    await pressControl('Favourites only');
+    await pressByLabel('Favourites only');
 
     expect(listHeadings()).toEqual(['Alerts', 'No alerts on your favourites']);
   });
@@ -115,7 +114,7 @@ describe('the favourites filter', () => {
   it('says that there is no favourite', async () => {
     await openAlertsScreen();
 
-    await pressControl('Favourites only');
+    await pressByLabel('Favourites only');
 
     expect(listHeadings()).toEqual(['Alerts', 'No favourites to follow']);
   });

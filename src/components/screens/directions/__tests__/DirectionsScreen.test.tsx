@@ -4,8 +4,8 @@ import { buildSite } from '@test/factories';
 import { createFakeLocation, USER_POSITION } from '@test/fakes/fakeLocation';
 import { createFakeRouting, FAKE_ROUTE } from '@test/fakes/fakeRouting';
 import { cacheLaunchData } from '@test/launchData';
-import { advanceTime } from '@test/render';
-import { openSiteTab, pressControl } from '@test/siteScreen';
+import { advanceTime, pressControl } from '@test/render';
+import { openSiteTab } from '@test/siteScreen';
 
 const PARKING = { lat: 45.0934, lon: 1.9424 };
 const MAP_POINT = { lat: 45.2, lon: 2.1 };

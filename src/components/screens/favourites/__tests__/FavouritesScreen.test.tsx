@@ -1,12 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { addFavourite, getFavouriteSiteIds } from '@/stores/favouritesStore';
-import { pressControl, signInAndSync } from '@test/account';
+import { signInAndSync } from '@test/account';
 import { buildReading, buildSite } from '@test/factories';
 import { buildSiteIds, createFakeAccountApi } from '@test/fakes/fakeAccountApi';
 import { createFailingLaunchApi } from '@test/fakes/fakeLaunchApi';
 import { cacheLaunchData } from '@test/launchData';
-import { advanceTime, renderApp } from '@test/render';
+import { advanceTime, pressByLabel, renderApp } from '@test/render';
 
 const RIVER = buildSite({ name: 'Argentat' });
 const LAKE = buildSite({ id: 'lake', name: 'Neuvic', kind: 'lake', activities: ['LAUNCH_RAMP'] });
@@ -18,7 +18,7 @@ function cacheFavourites(...sites) {
 
 async function openFavourites(services = {}) {
   await renderApp(services);
-  await pressControl('Favourites');
+  await pressByLabel('Favourites');
 }
 
 function getRow(siteName: string) {

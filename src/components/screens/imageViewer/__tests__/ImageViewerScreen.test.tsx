@@ -4,8 +4,8 @@ import { SwiperFlatList } from 'react-native-swiper-flatlist';
 
 import { buildSite } from '@test/factories';
 import { cacheLaunchData } from '@test/launchData';
-import { advanceTime } from '@test/render';
-import { openSiteTab, pressControl } from '@test/siteScreen';
+import { advanceTime, pressControl } from '@test/render';
+import { openSiteTab } from '@test/siteScreen';
 
 const PHOTO_URLS = ['https://limni.example.org/a.jpg', 'https://limni.example.org/b.jpg'];
 

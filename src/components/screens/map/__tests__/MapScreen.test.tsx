@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'd3-array';
 
 import { REGION_CENTER } from '@/constants/basemap';
-import { projectPosition } from '@/domain/geography';
+import { projectPosition } from '@/domain/map/geography';
 import { launchStores } from '@/stores/launchStores';
 import { buildAlert, buildReading, buildSite, buildTimestamp } from '@test/factories';
 import { createFailingLaunchApi } from '@test/fakes/fakeLaunchApi';

@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 
-import { buildPadding, getViewportBounds } from '@/domain/camera';
-import { containsPosition } from '@/domain/geography';
+import { buildPadding, getViewportBounds } from '@/domain/map/camera';
+import { containsPosition } from '@/domain/map/geography';
 import { buildSite } from '@test/factories';
 import { cacheLaunchData } from '@test/launchData';
 import { pressButton, renderApp } from '@test/render';

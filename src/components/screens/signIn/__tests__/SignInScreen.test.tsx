@@ -1,14 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { pressControl, signInAndSync } from '@test/account';
+import { signInAndSync } from '@test/account';
 import { createFakeAccountApi, VALID_CODE } from '@test/fakes/fakeAccountApi';
-import { advanceTime, renderApp } from '@test/render';
+import { advanceTime, pressByLabel, renderApp } from '@test/render';
 import { buildApiError } from '@test/siteFactories';
 
 async function openSignIn() {
   const services = await renderApp();
-  await pressControl('Account');
-  await pressControl('Sign in');
+  await pressByLabel('Account');
+  await pressByLabel('Sign in');
   return services;
 }
 
@@ -67,7 +67,7 @@ it('allows a resend after 30 seconds', async () => {
   expect(screen.getByRole('button', { name: 'Send again in 30 s' })).toBeDisabled();
 
   await advanceTime(30_000);
-  await pressControl('Send the link again');
+  await pressByLabel('Send the link again');
 
   expect(accountApi.requestLink).toHaveBeenCalledTimes(2);
 });
@@ -78,7 +78,7 @@ it.each([
   ['https://limni.example.org', /^This isn’t a sign-in link/],
 ])('answers the pasted link %s with %s', async (link, expectedText) => {
   await openSignIn();
-  await pressControl('Paste a link');
+  await pressByLabel('Paste a link');
 
   await submitField('Sign-in link', link);
 
@@ -90,7 +90,7 @@ it('retries the same link after a network error', async () => {
   accountApi.verifyCode.mockRejectedValueOnce(new Error('Network Error'));
   await openSignInLink(VALID_CODE, { accountApi });
 
-  await pressControl('Retry');
+  await pressByLabel('Retry');
 
   expect(screen.getByText('Favourites synced')).toBeOnTheScreen();
 });

@@ -3,7 +3,8 @@ import { Platform } from 'react-native';
 
 import { buildSite } from '@test/factories';
 import { cacheLaunchData } from '@test/launchData';
-import { disconnectNetwork, openSiteTab, pressControl } from '@test/siteScreen';
+import { pressControl } from '@test/render';
+import { disconnectNetwork, openSiteTab } from '@test/siteScreen';
 
 const PARKING = { parkingLat: 45.0934, parkingLon: 1.9424 };
 

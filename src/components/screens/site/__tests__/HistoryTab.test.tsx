@@ -11,9 +11,9 @@ import {
   createStalledSiteApi,
 } from '@test/fakes/fakeSiteApi';
 import { cacheLaunchData } from '@test/launchData';
-import { advanceTime } from '@test/render';
+import { advanceTime, pressControl } from '@test/render';
 import { buildPoint, buildReadings } from '@test/siteFactories';
-import { disconnectNetwork, openSiteTab, pressControl, pullToRefresh } from '@test/siteScreen';
+import { disconnectNetwork, openSiteTab, pullToRefresh } from '@test/siteScreen';
 
 const READINGS = [
   ...buildReadings([buildPoint(-400, 210), buildPoint(-100, 48)]),

@@ -4,7 +4,8 @@ import { launchStores } from '@/stores/launchStores';
 import { buildAlert, buildSite, buildTimestamp } from '@test/factories';
 import { createFailingLaunchApi } from '@test/fakes/fakeLaunchApi';
 import { cacheLaunchData } from '@test/launchData';
-import { openSiteTab, pressControl } from '@test/siteScreen';
+import { pressControl } from '@test/render';
+import { openSiteTab } from '@test/siteScreen';
 
 function openInfoTab(launchData = {}) {
   cacheLaunchData(launchData);

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildAlert, buildReading, buildSite, buildTimestamp } from '@test/factories';
 import { cacheLaunchData } from '@test/launchData';
-import { disconnectNetwork, openSiteScreen, pressControl } from '@test/siteScreen';
+import { pressControl } from '@test/render';
+import { disconnectNetwork, openSiteScreen } from '@test/siteScreen';
 
 function openNowTab(launchData = {}) {
   cacheLaunchData(launchData);

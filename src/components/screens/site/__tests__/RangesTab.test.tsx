@@ -11,7 +11,8 @@ import {
 } from '@test/factories';
 import { createFailingLaunchApi } from '@test/fakes/fakeLaunchApi';
 import { cacheLaunchData } from '@test/launchData';
-import { openSiteTab, pressControl } from '@test/siteScreen';
+import { pressControl } from '@test/render';
+import { openSiteTab } from '@test/siteScreen';
 
 function openRangesTab(launchData = {}) {
   cacheLaunchData(launchData);

@@ -4,8 +4,8 @@ import { launchStores } from '@/stores/launchStores';
 import { buildSite } from '@test/factories';
 import { createFailingLaunchApi } from '@test/fakes/fakeLaunchApi';
 import { cacheLaunchData } from '@test/launchData';
-import { advanceTime } from '@test/render';
-import { followSiteLink, openSiteScreen, openSiteTab, pressControl } from '@test/siteScreen';
+import { advanceTime, pressControl } from '@test/render';
+import { followSiteLink, openSiteScreen, openSiteTab } from '@test/siteScreen';
 
 const SECOND_SITE = buildSite({ id: 'site-2', name: 'Le Lot à Espalion' });
 

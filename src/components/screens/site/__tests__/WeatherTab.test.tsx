@@ -10,8 +10,9 @@ import {
   createStalledSiteApi,
 } from '@test/fakes/fakeSiteApi';
 import { cacheLaunchData } from '@test/launchData';
+import { pressControl } from '@test/render';
 import { buildApiError, buildForecast, buildWeather } from '@test/siteFactories';
-import { openSiteTab, pressControl } from '@test/siteScreen';
+import { openSiteTab } from '@test/siteScreen';
 
 beforeEach(() => cacheLaunchData());
 

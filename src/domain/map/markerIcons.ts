@@ -1,6 +1,6 @@
 import type { MarkerIcon } from '@/constants/markerImages';
 
-import type { SiteAssessment } from './assessment';
+import type { SiteAssessment } from '../assessment';
 
 const RATING_MARKER_ICONS = {
   GOOD: 'good',

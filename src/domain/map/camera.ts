@@ -2,7 +2,7 @@ import { extent } from 'd3-array';
 
 import type { Position } from '@/api/types';
 
-import { clampValue } from './clampValue';
+import { clampValue } from '../clampValue';
 import { offsetPosition, projectPosition, unprojectPoint, type Bounds } from './geography';
 
 export interface Size {
