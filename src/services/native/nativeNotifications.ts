@@ -39,7 +39,10 @@ export function createNativeNotifications(): NotificationService {
   }
 
   async function handleEvent({ type, detail }: Event): Promise<void> {
-    if (type === EventType.PRESS) reportPress(detail.notification);
+    if (type !== EventType.PRESS) return;
+    reportPress(detail.notification);
+    // A later subscription would otherwise report this press again.
+    await consumeStoredPress();
   }
 
   notifee.onForegroundEvent(handleEvent);
@@ -54,15 +57,23 @@ export function createNativeNotifications(): NotificationService {
       pressListener = listener;
       if (pendingLink !== null) listener(pendingLink);
       pendingLink = null;
-      // iOS reports the press that launched the app as an ordinary event.
-      if (Platform.OS === 'android') {
-        void notifee.getInitialNotification().then((press) => reportPress(press?.notification));
-      }
+      void consumeStoredPress().then(reportPress);
       return () => {
         pressListener = null;
       };
     },
   };
+}
+
+/**
+ * Returns the notification of the last press, which Android stores until it is read. iOS reports
+ * the press that launched the app as an ordinary event.
+ */
+async function consumeStoredPress(): Promise<Notification | undefined> {
+  if (Platform.OS !== 'android') return undefined;
+  const press = await notifee.getInitialNotification();
+  // Without `pressAction`, it is an old launch intent that the Recents screen has replayed.
+  return press?.pressAction ? press.notification : undefined;
 }
 
 async function showNotification(notification: LocalNotification): Promise<void> {

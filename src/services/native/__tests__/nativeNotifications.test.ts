@@ -6,7 +6,7 @@ import { createNativeNotifications } from '../nativeNotifications';
 jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
 
 const LINK = 'limni://sites/site-1';
-const DETAIL = { notification: { data: { link: LINK } } };
+const DETAIL = { notification: { data: { link: LINK } }, pressAction: { id: 'default' } };
 const NOTIFICATION = {
   id: 'alert.1',
   title: 'Boats <4 m & rafts',
@@ -20,7 +20,7 @@ let listener;
 
 beforeEach(() => {
   jest.clearAllMocks();
-  notifee.getInitialNotification.mockResolvedValue(null);
+  notifee.getInitialNotification.mockReset().mockResolvedValue(null);
   notifications = createNativeNotifications();
   listener = jest.fn();
 });
@@ -79,6 +79,26 @@ it('reads the initial notification only on Android', async () => {
   await jest.advanceTimersByTimeAsync(0);
 
   expect(listener.mock.calls).toEqual(Platform.select({ android: [[LINK]], ios: [] }));
+});
+
+it('ignores a launch intent that the Recents screen replays', async () => {
+  notifee.getInitialNotification.mockResolvedValue({ notification: DETAIL.notification });
+
+  notifications.subscribe(listener);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
+it('does not report a press again to a later subscription', async () => {
+  notifications.subscribe(listener);
+  notifee.getInitialNotification.mockResolvedValueOnce(DETAIL);
+  await emitEvent('onBackgroundEvent', EventType.PRESS);
+
+  notifications.subscribe(listener);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(listener.mock.calls).toEqual([[LINK]]);
 });
 
 it.each([
