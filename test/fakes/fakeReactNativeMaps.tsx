@@ -5,7 +5,7 @@ import { View } from 'react-native';
 export const animateToRegion = jest.fn();
 
 export default function MapView({ ref, ...props }) {
-  useImperativeHandle(ref, () => ({ animateToRegion }));
+  useImperativeHandle(ref, () => ({ animateToRegion }), []);
   return <View testID="map" {...props} />;
 }
 

@@ -6,6 +6,7 @@ import { CAMERA_LIMITS } from '@/constants/basemap';
 
 import { NativeMarker } from './NativeMarker';
 import { NativeOverlays } from './NativeOverlays';
+import { useIsMapMounted } from './useIsMapMounted';
 import { useIsScreenReaderEnabled } from './useIsScreenReaderEnabled';
 import { useNativeCamera } from './useNativeCamera';
 import type { MapSurfaceProps } from '../../map';
@@ -26,6 +27,7 @@ export function NativeMapSurface(props: MapSurfaceProps): ReactElement {
   const { palette, markers, route, interactive, onPress, onMarkerPress } = props;
   const mapRef = useRef<MapView>(null);
   const camera = useNativeCamera(mapRef, props);
+  const isMapMounted = useIsMapMounted();
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
 
   function handlePress({ nativeEvent: { action, coordinate } }: MapPressEvent): void {
@@ -36,12 +38,12 @@ export function NativeMapSurface(props: MapSurfaceProps): ReactElement {
 
   return (
     <View testID="map-frame" style={StyleSheet.absoluteFill} onLayout={camera.handleLayout}>
-      {camera.initialRegion && (
+      {isMapMounted && camera.region && (
         <MapView
           {...PLATFORM_PROPS}
           ref={mapRef}
           style={StyleSheet.absoluteFill}
-          initialRegion={camera.initialRegion}
+          initialRegion={camera.region}
           userInterfaceStyle={palette.scheme}
           scrollEnabled={interactive}
           zoomEnabled={interactive}
@@ -55,7 +57,7 @@ export function NativeMapSurface(props: MapSurfaceProps): ReactElement {
           <NativeOverlays key={palette.scheme} palette={palette} route={route} />
           {markers.map((marker) => (
             <NativeMarker
-              // iOS clips a new image to the size of the previous one, so a new icon remounts.
+              // iOS misplaces a marker whose size changes, so a new icon remounts.
               key={`${marker.id}:${marker.icon}`}
               {...marker}
               isScreenReaderEnabled={isScreenReaderEnabled}

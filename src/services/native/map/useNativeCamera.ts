@@ -5,15 +5,15 @@ import type { Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { CAMERA_LIMITS } from '@/constants/basemap';
-import { clampCamera, fitCamera, type Camera, type CameraTarget, type Size } from '@/domain/camera';
-import { projectPosition } from '@/domain/geography';
+import { clampCamera, fitCamera, type Camera, type CameraTarget, type Size } from '@/domain/map/camera';
+import { projectPosition } from '@/domain/map/geography';
 
 import { convertToCamera, convertToRegion } from './regions';
 import type { MapSurfaceProps } from '../../map';
 
 interface NativeCamera {
-  /** Null until the first layout, since a region depends on the map's width. */
-  initialRegion: Region | null;
+  /** Where the camera last stopped. Null until the first layout, which gives the map's width. */
+  region: Region | null;
   handleLayout: (event: LayoutChangeEvent) => void;
   handleMapReady: () => void;
   handleRegionChange: (region: Region) => void;
@@ -29,53 +29,52 @@ export function useNativeCamera(
   { ref, initialTarget, onViewportChange }: MapSurfaceProps,
 ): NativeCamera {
   const duration = useReducedMotion() ? 0 : MOVE_DURATION_MS;
-  const [initialRegion, setInitialRegion] = useState<Region | null>(null);
+  const [region, setRegion] = useState<Region | null>(null);
   const sizeRef = useRef<Size>({ width: 0, height: 0 });
-  const isReadyRef = useRef(false);
+  // Holds the instance and not a flag, because a remounted map has to become ready again.
+  const readyMapRef = useRef<MapView>(null);
   const pendingTargetRef = useRef<CameraTarget>(null);
 
   function animateCamera(camera: Camera): void {
     mapRef.current?.animateToRegion(convertToRegion(camera, sizeRef.current), duration);
   }
 
-  /**
-   * A map ignores moves until it is ready, and Android's becomes ready again each time that its
-   * screen is uncovered. The target therefore stays pending until the camera has moved.
-   */
+  function recordCamera(camera: Camera): void {
+    setRegion(convertToRegion(camera, sizeRef.current));
+    onViewportChange?.({ ...camera, ...sizeRef.current });
+  }
+
+  /** A map ignores moves until it is ready, so `target` stays pending until then. */
   function moveCamera(target: CameraTarget): void {
-    pendingTargetRef.current = target;
-    if (isReadyRef.current) animateCamera(fitCamera(target, sizeRef.current, CAMERA_LIMITS));
+    const isReady = mapRef.current !== null && mapRef.current === readyMapRef.current;
+    pendingTargetRef.current = isReady ? null : target;
+    if (isReady) animateCamera(fitCamera(target, sizeRef.current, CAMERA_LIMITS));
   }
 
   useImperativeHandle(ref, () => ({ moveCamera }));
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (layout.width === 0 || layout.height === 0) return;
-    const size = { width: layout.width, height: layout.height };
-    sizeRef.current = size;
-    if (initialRegion !== null) return;
-    const camera = fitCamera(initialTarget, size, CAMERA_LIMITS);
-    setInitialRegion(convertToRegion(camera, size));
-    onViewportChange?.({ ...camera, ...size });
+    sizeRef.current = { width: layout.width, height: layout.height };
+    if (region === null) recordCamera(fitCamera(initialTarget, sizeRef.current, CAMERA_LIMITS));
   }
 
   function handleMapReady(): void {
-    isReadyRef.current = true;
+    readyMapRef.current = mapRef.current;
     if (pendingTargetRef.current !== null) moveCamera(pendingTargetRef.current);
   }
 
   /** Enforces the limits after a gesture: `setMapBoundaries` does nothing under Fabric. */
-  function handleRegionChange(region: Region): void {
+  function handleRegionChange(reportedRegion: Region): void {
     // A map that has no size yet reports an empty region.
-    if (region.longitudeDelta <= 0) return;
-    pendingTargetRef.current = null;
-    const camera = convertToCamera(region, sizeRef.current);
+    if (reportedRegion.longitudeDelta <= 0) return;
+    const camera = convertToCamera(reportedRegion, sizeRef.current);
     const allowedCamera = clampCamera(camera, CAMERA_LIMITS);
     if (!areCamerasClose(camera, allowedCamera)) animateCamera(allowedCamera);
-    onViewportChange?.({ ...allowedCamera, ...sizeRef.current });
+    recordCamera(allowedCamera);
   }
 
-  return { initialRegion, handleLayout, handleMapReady, handleRegionChange };
+  return { region, handleLayout, handleMapReady, handleRegionChange };
 }
 
 function areCamerasClose(first: Camera, second: Camera): boolean {
