@@ -32,7 +32,7 @@ export const previewServices: Services = {
   gazetteer: previewGazetteer,
   links: previewLinks,
   location: previewLocation,
-  map: { Surface: PreviewMapSurface },
+  map: { Surface: PreviewMapSurface, preloadTiles() {} },
   network: previewNetwork,
   notifications: previewNotifications,
   sharing: previewSharing,

@@ -36,6 +36,8 @@ export interface MapSurfaceProps {
 export interface MapService {
   /** Draws the bundled basemap and fills its parent. Screens use it through `MapView`. */
   Surface: ComponentType<MapSurfaceProps>;
+  /** Prepares the tiles of `scheme`, so that the first surface does not have to wait for them. */
+  preloadTiles(scheme: Palette['scheme']): void;
 }
 
 export const ROUTE_WIDTH = 5;

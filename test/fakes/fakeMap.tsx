@@ -12,7 +12,13 @@ const SIZE = { width: 390, height: 754 };
  * `setCamera` simulates a gesture on it.
  */
 export function createFakeMap() {
-  const fakeMap = { Surface, props: null, viewport: null, setCamera: null };
+  const fakeMap = {
+    Surface,
+    preloadTiles: jest.fn(),
+    props: null,
+    viewport: null,
+    setCamera: null,
+  };
 
   function Surface({ ref, ...props }: MapSurfaceProps) {
     const [camera, setCamera] = useState(() => fitCamera(props.initialTarget, SIZE, CAMERA_LIMITS));

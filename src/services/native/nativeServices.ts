@@ -1,6 +1,6 @@
 import { createServerServices } from '../serverServices';
 import type { Services } from '../services';
-import { NativeMapSurface } from './map/NativeMapSurface';
+import { nativeMap } from './map/nativeMap';
 import { nativeAppearance } from './nativeAppearance';
 import { nativeBackgroundTask } from './nativeBackgroundTask';
 import { nativeBuildInfo } from './nativeBuildInfo';
@@ -23,7 +23,7 @@ export const nativeServices: Services = {
   gazetteer: nativeGazetteer,
   links: nativeLinks,
   location: nativeLocation,
-  map: { Surface: NativeMapSurface },
+  map: nativeMap,
   network: nativeNetwork,
   notifications: createNativeNotifications(),
   sharing: nativeSharing,

@@ -5,7 +5,13 @@ import type { Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { CAMERA_LIMITS } from '@/constants/basemap';
-import { clampCamera, fitCamera, type Camera, type CameraTarget, type Size } from '@/domain/map/camera';
+import {
+  clampCamera,
+  fitCamera,
+  type Camera,
+  type CameraTarget,
+  type Size,
+} from '@/domain/map/camera';
 import { projectPosition } from '@/domain/map/geography';
 
 import { convertToCamera, convertToRegion } from './regions';
