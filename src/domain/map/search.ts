@@ -1,6 +1,8 @@
 interface SearchEntry<Item> {
   item: Item;
   name: string;
+  /** The first character of each word of `name`. */
+  initials: string;
   department: string;
 }
 
@@ -37,9 +39,13 @@ export function buildSearchIndex<Item extends Searchable>(
   return items.map((item) => {
     const { name, department = '' } = item;
     departments[department] ??= normaliseText(department);
+    const words = normaliseText(name)
+      .split(' ')
+      .map((word) => EXPANDED_WORDS.get(word) ?? word);
     return {
       item,
-      name: expandAbbreviations(normaliseText(name)),
+      name: words.join(' '),
+      initials: words.map((word) => word.charAt(0)).join(''),
       department: departments[department],
     };
   });
@@ -57,6 +63,7 @@ export function findMatches<Item extends Searchable>(
   const normalisedQuery = normaliseText(query);
   if (normalisedQuery === '') return [];
 
+  const firstCharacter = normalisedQuery.charAt(0);
   const wordSources = normalisedQuery.split(' ').map(buildWordSource);
   const phraseSource = wordSources.join(' ?');
   const exactPattern = new RegExp(`^${phraseSource}$`);
@@ -67,6 +74,8 @@ export function findMatches<Item extends Searchable>(
   const prefixMatches: Item[] = [];
   const wordMatches: Item[] = [];
   for (const entry of index) {
+    // Regular expressions are slow on Hermes, and this test rejects most names without one.
+    if (!entry.initials.includes(firstCharacter)) continue;
     const phraseOffset = entry.name.search(phrasePattern);
     if (phraseOffset === 0) {
       (exactPattern.test(entry.name) ? exactMatches : prefixMatches).push(entry.item);
@@ -75,10 +84,6 @@ export function findMatches<Item extends Searchable>(
     }
   }
   return exactMatches.concat(prefixMatches, wordMatches).slice(0, limit);
-}
-
-function expandAbbreviations(text: string): string {
-  return text.replace(/\bste?\b/g, (word) => EXPANDED_WORDS.get(word) ?? word);
 }
 
 /** The optional spaces let "laigle" match "l aigle". "st" matches "saint" and "strasbourg". */
