@@ -1,9 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 
-import { RecoveryScreen } from '@/components/screens/recovery/RecoveryScreen';
 import { SnackbarHost } from '@/components/toast/SnackbarHost';
 import { useServices } from '@/context/ServicesContext';
 import { usePalette } from '@/context/ThemeContext';
@@ -28,9 +26,7 @@ export function AppContent(): ReactElement {
   return (
     <View style={[styles.root, { backgroundColor: palette.background }]}>
       <StatusBar style={palette.scheme === 'dark' ? 'light' : 'dark'} />
-      <ErrorBoundary FallbackComponent={RecoveryScreen}>
-        <NavigationRoot />
-      </ErrorBoundary>
+      <NavigationRoot />
       <SnackbarHost />
     </View>
   );

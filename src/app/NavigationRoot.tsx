@@ -42,7 +42,11 @@ export function NavigationRoot(): ReactElement {
           onAccept={() => updateSettings({ disclaimerVersionAccepted: disclaimerVersion })}
         />
       ) : (
-        <NavigationContainer ref={navigationRef} theme={buildNavigationTheme(palette)} onReady={openPendingLink}>
+        <NavigationContainer
+          ref={navigationRef}
+          theme={buildNavigationTheme(palette)}
+          onReady={openPendingLink}
+        >
           <RootNavigator />
         </NavigationContainer>
       )}

@@ -7,6 +7,7 @@ import { launchStores } from '@/stores/launchStores';
 import { updateSettings, useSettingsStore } from '@/stores/settingsStore';
 import { buildAlert, buildReading, buildTimestamp, NOW } from '@test/factories';
 import { createFailingLaunchApi } from '@test/fakes/fakeLaunchApi';
+import { createFakeServices } from '@test/fakes/fakeServices';
 import { cacheLaunchData } from '@test/launchData';
 import { advanceTime, launchApp, pressButton, renderApp } from '@test/render';
 
@@ -160,14 +161,30 @@ it('closes the socket in the background', async () => {
   expect(liveUpdates.listener).toBeNull();
 });
 
-it('recovers from a render error', async () => {
-  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
-  await renderApp();
-  act(() => void launchStores.alerts.setState({ items: [null] }));
-  act(() => void launchStores.alerts.setState({ items: [] }));
+describe('after a render error', () => {
+  async function crashAndReopen() {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    act(() => void launchStores.alerts.setState({ items: [null] }));
+    act(() => void launchStores.alerts.setState({ items: [] }));
+    consoleError.mockRestore();
+    await pressButton('Reopen Limni');
+  }
 
-  await pressButton('Reopen Limni');
+  it('reopens on the map', async () => {
+    await renderApp();
 
-  expect(queryMarker('Good')).toBeOnTheScreen();
-  consoleError.mockRestore();
+    await crashAndReopen();
+
+    expect(queryMarker('Good')).toBeOnTheScreen();
+  });
+
+  it('does not follow the launch link again, whose screen may be the one that fails', async () => {
+    const { links } = createFakeServices();
+    links.getInitialUrl.mockResolvedValue(buildSiteLink('site-1'));
+    await renderApp({ links });
+
+    await crashAndReopen();
+
+    expect(screen.queryByRole('heading', { name: 'La Dordogne à Argentat' })).toBeNull();
+  });
 });
