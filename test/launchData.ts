@@ -14,7 +14,7 @@ export const CACHED_ETAG = 'W/"cached"';
 
 export type LaunchData = { [Name in LaunchResource]: LaunchItems[Name][] };
 
-export function buildLaunchData(overrides: Partial<LaunchData> = {}): LaunchData {
+function buildLaunchData(overrides: Partial<LaunchData> = {}): LaunchData {
   return {
     sites: [buildSite()],
     thresholds: [buildThreshold()],

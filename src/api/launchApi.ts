@@ -18,7 +18,7 @@ export interface LaunchApi {
   ): Promise<LaunchResponse<LaunchItems[Name]>>;
 }
 
-export const LAUNCH_PATHS: Record<LaunchResource, string> = {
+const LAUNCH_PATHS: Record<LaunchResource, string> = {
   alerts: '/alerts',
   latestReadings: '/readings/latest',
   sites: '/sites',

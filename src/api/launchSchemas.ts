@@ -16,7 +16,7 @@ export interface LaunchItems {
 export type LaunchResource = keyof LaunchItems;
 
 export const timestampSchema = z.iso.datetime({ offset: true });
-export const measureSchema = z.enum(['LEVEL', 'FLOW']);
+const measureSchema = z.enum(['LEVEL', 'FLOW']);
 export const activityCodeSchema = z.enum([
   'CANOE_KAYAK',
   'FISHING',

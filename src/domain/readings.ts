@@ -8,7 +8,7 @@ export const EXPIRY_AGE_MS = 6 * HOUR_MS;
 
 export const DISPLAY_DECIMALS: Record<Measure, number> = { LEVEL: 2, FLOW: 1 };
 
-export function getReadingAge(reading: Reading, now: number): number {
+function getReadingAge(reading: Reading, now: number): number {
   return now - Date.parse(reading.observedAt);
 }
 

@@ -64,7 +64,7 @@ export const useFavouritesStore = createPersistedStore<FavouritesState>({
   },
 });
 
-export function selectFavouriteSiteIds({ favourites }: FavouritesState): string[] {
+function selectFavouriteSiteIds({ favourites }: FavouritesState): string[] {
   return favourites.map(({ siteId }) => siteId);
 }
 

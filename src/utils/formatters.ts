@@ -2,12 +2,17 @@ import { memoizeOne } from 'memoize-one';
 
 import { i18n } from '@/locales/i18n';
 
+import { createBandFormatters, type BandFormatters } from './bandFormatters';
 import { createConditionFormatters, type ConditionFormatters } from './conditionFormatters';
 import { createNumberFormatters, type NumberFormatters } from './numberFormatters';
-import { createSiteFormatters, type SiteFormatters } from './siteFormatters';
 import { createTimeFormatters, type TimeFormatters } from './timeFormatters';
+import { createWeatherFormatters, type WeatherFormatters } from './weatherFormatters';
 
-export type Formatters = NumberFormatters & TimeFormatters & ConditionFormatters & SiteFormatters;
+export type Formatters = NumberFormatters &
+  TimeFormatters &
+  ConditionFormatters &
+  BandFormatters &
+  WeatherFormatters;
 
 export const getFormatters = memoizeOne((language: string): Formatters => {
   const t = i18n.getFixedT(language);
@@ -17,6 +22,7 @@ export const getFormatters = memoizeOne((language: string): Formatters => {
     ...timeFormatters,
     ...numberFormatters,
     ...createConditionFormatters(t, timeFormatters, numberFormatters),
-    ...createSiteFormatters(t, numberFormatters),
+    ...createBandFormatters(t, numberFormatters),
+    ...createWeatherFormatters(t, numberFormatters),
   };
 });

@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { TFunction } from 'i18next';
 
+import type { HistoryPeriod } from '@/domain/history';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 
 /** Every `time` and `now` is in epoch milliseconds. Output is in the device's time zone. */
@@ -13,6 +14,10 @@ export interface TimeFormatters {
   formatTimestamp(time: number, now: number): string;
   /** "30 min ago" */
   formatAge(time: number, now: number): string;
+  /** "18:00", "Sat 5" or "5 Jun" */
+  formatTimeTick(time: number, period: HistoryPeriod): string;
+  /** "34 min" or "1 h 5 min" */
+  formatDuration(durationSeconds: number): string;
 }
 
 /** Beyond this distance from today, a date without its year is ambiguous. */
@@ -24,6 +29,11 @@ export function createTimeFormatters(t: TFunction): TimeFormatters {
   const dayOptions = { day: 'numeric', month: 'short' } as const;
   const nearDayFormat = new Intl.DateTimeFormat(locale, { ...dayOptions, weekday: 'short' });
   const distantDayFormat = new Intl.DateTimeFormat(locale, { ...dayOptions, year: 'numeric' });
+  const tickFormats: Record<HistoryPeriod, Intl.DateTimeFormat> = {
+    '24h': new Intl.DateTimeFormat(locale, { hour: '2-digit', minute: '2-digit' }),
+    '7d': new Intl.DateTimeFormat(locale, { weekday: 'short', day: 'numeric' }),
+    '30d': new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short' }),
+  };
 
   function formatTime(time: number): string {
     return timeFormat.format(time);
@@ -54,5 +64,23 @@ export function createTimeFormatters(t: TFunction): TimeFormatters {
     return t('time.daysAgo', { value: Math.floor(age / DAY_MS) });
   }
 
-  return { formatTime, formatDayAndTime, formatTimestamp, formatAge };
+  function formatTimeTick(time: number, period: HistoryPeriod): string {
+    const isMidnight = new Date(time).getHours() === 0;
+    return tickFormats[period === '24h' && isMidnight ? '7d' : period].format(time);
+  }
+
+  function formatDuration(durationSeconds: number): string {
+    const totalMinutes = Math.max(1, Math.round(durationSeconds / 60));
+    const values = { hours: Math.floor(totalMinutes / 60), minutes: totalMinutes % 60 };
+    return t(values.hours > 0 ? 'directions.hoursAndMinutes' : 'directions.minutes', values);
+  }
+
+  return {
+    formatTime,
+    formatDayAndTime,
+    formatTimestamp,
+    formatAge,
+    formatTimeTick,
+    formatDuration,
+  };
 }

@@ -10,9 +10,9 @@ import {
   DESKTOP_VIEWPORT,
   followLink,
   insertEditor,
-  pressButton,
   previewReadings,
   signIn,
+  submitForm,
 } from './support/backOffice';
 import { insertSite } from './support/database';
 import { expect, test } from './support/fixtures';
@@ -23,13 +23,13 @@ async function createGauge(page: Page) {
   await page.getByLabel('Identifier').fill('argentat');
   await page.getByLabel('Station code').fill('ARG1');
   await page.getByLabel('Level and flow').check();
-  await pressButton(page, 'Save gauge');
+  await submitForm(page, 'Save gauge');
 }
 
 async function uploadFlow(page: Page, flow: string) {
   await followLink(page, 'Upload a file');
   await previewReadings(page, ['Date;Débit (m3/s)', `${new Date().toISOString()};${flow}`]);
-  await pressButton(page, 'Store readings');
+  await submitForm(page, 'Store readings');
 }
 
 /** Returns the new site's id. */
@@ -41,7 +41,7 @@ async function createSite(page: Page) {
   await page.getByLabel('Latitude', { exact: true }).fill('45,09244');
   await page.getByLabel('Longitude', { exact: true }).fill('1,94243');
   await page.getByLabel('Flow gauge').selectOption('argentat');
-  await pressButton(page, 'Save site');
+  await submitForm(page, 'Save site');
   return path.basename(page.url());
 }
 
@@ -51,7 +51,7 @@ async function saveBands(page: Page, upperBounds: string[]) {
   for (const [index, upperBound] of upperBounds.entries()) {
     await page.getByLabel('Below').nth(index).fill(upperBound);
   }
-  await pressButton(page, 'Save bands');
+  await submitForm(page, 'Save bands');
 }
 
 async function addPhoto(page: Page) {
@@ -59,7 +59,7 @@ async function addPhoto(page: Page) {
   await page
     .getByLabel('Add photos')
     .setInputFiles(path.join(SERVER_DIRECTORY, 'dev/photos/forest-stream.jpg'));
-  await pressButton(page, 'Upload');
+  await submitForm(page, 'Upload');
 }
 
 async function fillClosure(page: Page) {
@@ -96,7 +96,7 @@ test('a site made in the back office is green in the app, then red once closed',
   await expect(appPage.locator(`img[src^="${stack.apiUrl}/media/"]`).first()).toBeAttached();
 
   await fillClosure(page);
-  await pressButton(page, 'Publish alert');
+  await submitForm(page, 'Publish alert');
 
   await expect(
     appPage.getByText('Not practicable').filter({ visible: true }).first(),
@@ -124,7 +124,7 @@ test('a band added after another was removed is saved', async ({ page }) => {
   await page.getByLabel('Below').last().fill('15');
   await page.getByLabel('Label').last().fill('Weir exposed');
 
-  await pressButton(page, 'Save bands');
+  await submitForm(page, 'Save bands');
 
   await expect(page.getByText('12.3 m³/s is in “Weir exposed”')).toBeVisible();
 });
@@ -144,7 +144,7 @@ test('an alert with a half-typed start is not sent', async ({ page }) => {
   await fillClosure(page);
   await page.getByLabel('Start').pressSequentially('12');
 
-  await pressButton(page, 'Publish alert');
+  await submitForm(page, 'Publish alert');
 
   await expect(page.getByLabel('Start')).toBeFocused();
 });

@@ -1,8 +1,19 @@
+import type { Page } from '@playwright/test';
+
 import { HOUR_MS } from '@/domain/time';
 
 import { getMarker, openApp, openTab, relaunchOffline } from './support/app';
 import { insertAlert, insertSite } from './support/database';
 import { expect, test } from './support/fixtures';
+
+/** Leaves the app offline with a cached green marker, on a clock that the test controls. */
+async function openGoodSiteOffline(page: Page) {
+  await page.clock.install();
+  await openApp(page);
+  await expect(getMarker(page, 'Good')).toBeVisible();
+  await relaunchOffline(page);
+  await expect(getMarker(page, 'Good')).toBeVisible();
+}
 
 test('acceptance 9: a relaunch offline shows cached ratings and disables routing', async ({
   page,
@@ -22,11 +33,7 @@ test('acceptance 9: a relaunch offline shows cached ratings and disables routing
 
 test('a green marker turns grey offline once its reading passes 6 hours', async ({ page }) => {
   insertSite({ readings: [{ measure: 'FLOW', value: 12.3, hourOffset: -5.5 }] });
-  await page.clock.install();
-  await openApp(page);
-  await expect(getMarker(page, 'Good')).toBeVisible();
-  await relaunchOffline(page);
-  await expect(getMarker(page, 'Good')).toBeVisible();
+  await openGoodSiteOffline(page);
 
   await page.clock.fastForward(HOUR_MS);
 
@@ -35,11 +42,7 @@ test('a green marker turns grey offline once its reading passes 6 hours', async 
 
 test('a cached release changes the rating when it starts offline', async ({ page }) => {
   insertAlert({ siteIds: [insertSite()], type: 'RELEASE', startHourOffset: 0.5 });
-  await page.clock.install();
-  await openApp(page);
-  await expect(getMarker(page, 'Good')).toBeVisible();
-  await relaunchOffline(page);
-  await expect(getMarker(page, 'Good')).toBeVisible();
+  await openGoodSiteOffline(page);
 
   await page.clock.fastForward(HOUR_MS);
 

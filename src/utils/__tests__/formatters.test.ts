@@ -48,3 +48,15 @@ it.each([
 ])('formats the validity period %j as "%s"', (period, expectedText) => {
   expect(getFormatters('en').formatAlertValidity(buildAlert(period), NOW)).toBe(expectedText);
 });
+
+it.each([
+  [10, '1 min'],
+  [3590, '1 h 0 min'],
+  [3900, '1 h 5 min'],
+])('formats %d seconds as "%s"', (durationSeconds, expectedText) => {
+  expect(getFormatters('en').formatDuration(durationSeconds)).toBe(expectedText);
+});
+
+it('formats a temperature just below zero without a sign', () => {
+  expect(getFormatters('en').formatTemperature(-0.3)).toBe('0°');
+});

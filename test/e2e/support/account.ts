@@ -15,7 +15,7 @@ export function createEmail() {
 }
 
 /** Returns the link in the newest message that the SMTP mailbox received for `email`. */
-export function readSignInLink(email: string) {
+function readSignInLink(email: string) {
   const message = readdirSync(stack.mailDirectory)
     .sort()
     .map((fileName) => readFileSync(path.join(stack.mailDirectory, fileName), 'utf8'))
@@ -51,7 +51,7 @@ export async function createApiSession(request: APIRequestContext, email: string
   };
 }
 
-export async function pasteLink(page: Page, link: string) {
+async function pasteLink(page: Page, link: string) {
   await page.getByRole('button', { name: 'Paste a link' }).click();
   await page.getByLabel('Sign-in link').fill(link);
   await page.keyboard.press('Enter');

@@ -2,6 +2,7 @@ import { pbkdf2Sync } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
+import { pressButton } from './app';
 import { runSql } from './database';
 import { stack } from './stack';
 
@@ -23,11 +24,11 @@ export async function signIn(page: Page) {
   await page.goto(BACK_OFFICE_URL);
   await page.getByLabel('E-mail').fill(EDITOR.email);
   await page.getByLabel('Password').fill(EDITOR.password);
-  await pressButton(page, 'Sign in');
+  await submitForm(page, 'Sign in');
 }
 
-export async function pressButton(page: Page, name: string) {
-  await page.getByRole('button', { name, exact: true }).click();
+export async function submitForm(page: Page, buttonName: string) {
+  await pressButton(page, buttonName);
   await page.waitForLoadState();
 }
 
@@ -43,5 +44,5 @@ export async function previewReadings(page: Page, lines: string[]) {
     mimeType: 'text/csv',
     buffer: Buffer.from(lines.join('\n')),
   });
-  await pressButton(page, 'Preview');
+  await submitForm(page, 'Preview');
 }

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { BACK_OFFICE_URL, followLink, pressButton, previewReadings } from './backOffice';
+import { BACK_OFFICE_URL, followLink, previewReadings, submitForm } from './backOffice';
 
 type InspectPage = (pageName: string) => Promise<void>;
 type Tour = (page: Page, inspectPage: InspectPage) => Promise<void>;
@@ -70,7 +70,7 @@ export const BACK_OFFICE_TOURS: Record<string, Tour> = {
     await followLink(page, 'Edit site');
     await inspectPage('site-edit');
     await page.getByLabel('Flow gauge').selectOption({ label: 'None' });
-    await pressButton(page, 'Save site');
+    await submitForm(page, 'Save site');
     await inspectPage('site-refused');
     await followLink(page, 'Delete');
     await inspectPage('site-delete');
@@ -81,7 +81,7 @@ export const BACK_OFFICE_TOURS: Record<string, Tour> = {
     await followLink(page, 'Edit bands for Canoe-kayak');
     await inspectPage('bands');
     await page.getByRole('textbox', { name: 'From' }).last().fill('0,5');
-    await pressButton(page, 'Save bands');
+    await submitForm(page, 'Save bands');
     await inspectPage('bands-refused');
   },
 
@@ -97,7 +97,7 @@ export const BACK_OFFICE_TOURS: Record<string, Tour> = {
     await followLink(page, 'Cancel');
     await followLink(page, 'Edit gauge');
     await page.getByLabel('Station code').fill('P000000001');
-    await pressButton(page, 'Save gauge');
+    await submitForm(page, 'Save gauge');
     await inspectPage('gauge-refused');
     await followLink(page, 'Delete');
     await inspectPage('gauge-delete');
@@ -116,9 +116,9 @@ export const BACK_OFFICE_TOURS: Record<string, Tour> = {
     ]);
     await inspectPage('upload-missing-unit');
     await page.getByLabel('Level unit').selectOption('cm');
-    await pressButton(page, 'Update preview');
+    await submitForm(page, 'Update preview');
     await inspectPage('upload-preview');
-    await pressButton(page, 'Store readings');
+    await submitForm(page, 'Store readings');
     await inspectPage('upload-report');
   },
 };

@@ -8,7 +8,7 @@ import { stack } from './stack';
 import { buildThreshold } from '../../factories';
 
 const OPERATOR_ID = '00000000-0000-4000-8000-000000000001';
-export const OPERATOR_NAME = 'Valley Hydro';
+const OPERATOR_NAME = 'Valley Hydro';
 
 /** Runs `python -m ...moduleArguments` with the settings of the server under test. */
 export function runServerModule(moduleArguments: string[], input?: string): string {

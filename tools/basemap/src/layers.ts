@@ -19,7 +19,7 @@ const linesSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('MultiLineString'), coordinates: z.array(positionsSchema) }),
 ]);
 
-export const polygonsSchema = z.discriminatedUnion('type', [
+const polygonsSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('Polygon'), coordinates: z.array(positionsSchema) }),
   z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(z.array(positionsSchema)) }),
 ]);

@@ -67,7 +67,7 @@ export function getTileBox({ x, y }: Tile): Box {
   return buildBox([(x + 0.5) * TILE_POINTS, (y + 0.5) * TILE_POINTS], TILE_POINTS);
 }
 
-export function projectBounds({ west, south, east, north }: Bounds, zoom: number): Box {
+function projectBounds({ west, south, east, north }: Bounds, zoom: number): Box {
   const [minX, minY] = projectPosition([west, north], zoom);
   const [maxX, maxY] = projectPosition([east, south], zoom);
   return { minX, minY, maxX, maxY };

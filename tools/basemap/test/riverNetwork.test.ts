@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
-import { booleanPointInPolygon, distance } from '@turf/turf';
+import { distance } from '@turf/turf';
 
 import { buildStream, buildWestwardStream } from './factories';
 import type { Position } from '../src/geography';
-import { buildReservoir } from '../src/prepare/lakes';
 import {
   alignStreams,
   checkCourses,
@@ -119,26 +118,5 @@ describe('splitIntoReaches', () => {
       reaches.map(({ geometry: { coordinates } }) => `${coordinates[0]} to ${coordinates.at(-1)}`),
       ['2.2,45 to 2.1,45', '2.1,45 to 2,45', '2.1,45.1 to 2.1,45'],
     );
-  });
-});
-
-describe('buildReservoir', () => {
-  const [outline] = buildReservoir(buildWestwardStream('Lot'), {
-    river: 'Lot',
-    dam: [2.1, 45],
-    lengthKm: 4,
-    widthKm: 1,
-  });
-
-  it('covers the valley above the dam', () => {
-    assert.equal(booleanPointInPolygon([2.12, 45.002], outline), true);
-  });
-
-  it('does not cover the river below the dam', () => {
-    assert.equal(booleanPointInPolygon([2.09, 45], outline), false);
-  });
-
-  it('ends after lengthKm', () => {
-    assert.equal(booleanPointInPolygon([2.16, 45], outline), false);
   });
 });

@@ -2,8 +2,7 @@ import { buildBand, buildThreshold } from '@test/factories';
 
 import { getFormatters } from '../formatters';
 
-const { formatBandLabel, formatBandRange, formatDuration, formatLimitMargin, formatTemperature } =
-  getFormatters('en');
+const { formatBandLabel, formatBandRange, formatLimitMargin } = getFormatters('en');
 
 it.each([
   [17.1, '2.9 m³/s below the upper limit'],
@@ -26,16 +25,4 @@ it.each([
 
 it('names an unlabelled band by its rating', () => {
   expect(formatBandLabel(buildBand({ label: '', rating: 'CAUTION' }))).toBe('Caution');
-});
-
-it.each([
-  [10, '1 min'],
-  [3590, '1 h 0 min'],
-  [3900, '1 h 5 min'],
-])('formats %d seconds as "%s"', (durationSeconds, expectedText) => {
-  expect(formatDuration(durationSeconds)).toBe(expectedText);
-});
-
-it('formats a temperature just below zero without a sign', () => {
-  expect(formatTemperature(-0.3)).toBe('0°');
 });
