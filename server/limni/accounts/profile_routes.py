@@ -11,6 +11,7 @@ from limni.accounts.favourites import (
 from limni.accounts.idempotency import is_write_applied, record_write
 from limni.accounts.models import User
 from limni.accounts.schemas import (
+    IDEMPOTENCY_KEY_PATTERN,
     FavouriteSchema,
     IdempotencyHeaderSchema,
     ProfileUpdateSchema,
@@ -30,6 +31,12 @@ IF_MATCH_PARAMETER = {
     "required": True,
     "description": "The ETag of the list that the request replaces.",
     "schema": {"type": "string"},
+}
+IDEMPOTENCY_KEY_PARAMETER = {
+    "name": "Idempotency-Key",
+    "in": "header",
+    "description": "Identifies the write. A retry sends the same value.",
+    "schema": {"type": "string", "pattern": IDEMPOTENCY_KEY_PATTERN},
 }
 
 blueprint = AccountBlueprint("profile", description="The signed-in user's own data.")
@@ -81,7 +88,7 @@ def get_favourites() -> FavouritesResponse:
 
 @blueprint.put("/me/favourites")
 @blueprint.require_session
-@blueprint.doc(parameters=[IF_MATCH_PARAMETER])
+@blueprint.doc(parameters=[IF_MATCH_PARAMETER, IDEMPOTENCY_KEY_PARAMETER])
 @blueprint.arguments(FavouriteSchema(many=True))
 @blueprint.arguments(IdempotencyHeaderSchema, location="headers", as_kwargs=True)
 @blueprint.response(200, FavouriteSchema(many=True), headers=ETAG_HEADER)

@@ -7,6 +7,7 @@ from marshmallow import ValidationError, fields, validate
 from limni.languages import Language
 from limni.schemas import CamelCaseSchema, UtcDateTime
 
+IDEMPOTENCY_KEY_PATTERN = r"^[A-Za-z0-9._-]{1,64}$"
 MAX_EMAIL_LENGTH = 254
 UNIX_EPOCH = datetime.fromtimestamp(0, UTC)
 
@@ -64,7 +65,5 @@ class FavouriteSchema(CamelCaseSchema):
 
 class IdempotencyHeaderSchema(CamelCaseSchema):
     idempotency_key = fields.String(
-        data_key="Idempotency-Key",
-        validate=validate.Regexp(r"^[A-Za-z0-9._-]{1,64}$"),
-        metadata={"description": "Identifies the write. A retry sends the same value."},
+        data_key="Idempotency-Key", validate=validate.Regexp(IDEMPOTENCY_KEY_PATTERN)
     )
