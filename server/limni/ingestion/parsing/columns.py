@@ -40,6 +40,8 @@ KEYWORDS_BY_ROLE = {
     Role.MEASURE: {"measure", "mesure", "grandeur", "parameter", "parametre"},
 }
 DAY_TITLES = {"day", "jour"}
+# Ignoring such a column would merge the rows of several stations into one gauge.
+LOCATION_TITLES = split_words("location lieu dam barrage ouvrage lake lac retenue")
 # Words that do not change what a column holds, unlike "amont", "max" or "réservé".
 NEUTRAL_WORDS = split_words(
     "and at in of the et de du d l la en water eau lake lac plan retenue river riviere gauge "
@@ -73,6 +75,8 @@ def classify_column(index: int, title: str) -> Column:
     text = UTC_PATTERN.sub(" ", text.replace("time zone", "timezone"))
     words = split_words(UNIT_PATTERN.sub(" ", text))
     role = next((role for role, keywords in KEYWORDS_BY_ROLE.items() if words & keywords), None)
+    if text in LOCATION_TITLES:
+        return Column(index, title, Role.STATION)
     if role is None:
         # Beside a "Date" column, "Jour" holds the weekday, so it is only a partial match.
         return Column(index, title, Role.DATE if text in DAY_TITLES else None)

@@ -1,5 +1,6 @@
 """Locates the header row of a sheet and selects the columns to read."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import islice
@@ -25,9 +26,11 @@ from limni.ingestion.parsing.sheet import (
 )
 from limni.ingestion.parsing.vocabulary import (
     AMBIGUOUS_ZONE_PATTERN,
+    NON_READING_WORDS,
     UNSUPPORTED_UNIT_PATTERN,
     find_timezone,
     parse_unit,
+    split_words,
 )
 from limni.readings.models import Measure
 
@@ -136,13 +139,25 @@ def _select_column(columns: Sequence[Column], role: Role) -> Column | None:
 
 
 def _select_value_columns(columns: Sequence[Column]) -> list[Column]:
-    candidates = _list_candidates(columns, Role.VALUE)
+    value_columns = [column for column in columns if column.role is Role.VALUE]
+    candidates = _list_candidates(list(filter(_holds_readings, value_columns)), Role.VALUE)
+    if value_columns and not candidates:
+        raise ReadingsFileError(
+            f"Column {quote_text(value_columns[0].title)} does not look like the observed level "
+            'or flow. If it is, title it "Level" or "Flow", with its unit.'
+        )
     for column in candidates:
         _check_unit(column)
     for measure in Measure:
         matches = [column for column in candidates if _may_hold_measure(column, measure)]
         _check_unambiguous(matches, measure.lower())
     return candidates
+
+
+def _holds_readings(column: Column) -> bool:
+    # In "15 min" and "L/min", the word means minutes and not a minimum.
+    title = re.sub(r"(\d[ -]|/)min\b", "", normalise_text(column.title))
+    return NON_READING_WORDS.isdisjoint(split_words(title))
 
 
 def _may_hold_measure(column: Column, measure: Measure) -> bool:

@@ -15,6 +15,16 @@ MEASURES_BY_WORD = {
     **dict.fromkeys(("flow", "flows", "discharge", "debit", "debits", "q"), Measure.FLOW),
 }
 
+# A level or flow column with one of these words holds something other than the observed water.
+NON_READING_WORDS = {
+    *("forecast", "predicted", "planned", "prevu", "prevue", "prevision", "previsionnel"),
+    *("reserved", "reserve", "turbine", "consigne", "target", "objectif"),
+    *("threshold", "seuil", "alert", "alerte", "warning", "vigilance"),
+    *("min", "mini", "minimum", "minimal", "minimale"),
+    *("rain", "rainfall", "pluie", "precipitation", "precipitations", "snow", "neige"),
+    *("battery", "batterie"),
+}
+
 _PER_SECOND = r" ?[/._·]? ?s(?:ec)?(?:\^?-1)?"
 # Group names are SourceUnit values. The boundaries exclude "/" and numbers, so that neither
 # "m/s" nor "200 m" is read as the unit m.

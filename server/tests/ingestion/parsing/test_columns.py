@@ -16,6 +16,7 @@ from tests.ingestion.support import FEED_HEADER, build_gauge, list_values, parse
         ("Mesure (cm)", ("LEVEL", 0.5)),
         ("H [m]", ("LEVEL", 50)),
         ("Niveau à Argentat en mètres", ("LEVEL", 50)),
+        ("Débit 15 min (m³/s)", ("FLOW", 50)),
         ("DÉBIT (L/S)", ("FLOW", 0.05)),
         ("Q m3.s-1", ("FLOW", 50)),
         ("Valeur (en m³/s)", ("FLOW", 50)),
@@ -82,6 +83,32 @@ def test_ignores_qualified_column_beside_exact_match():
 
     assert list_values(result) == [0.4]
     assert 'Columns not read: "Débit réservé (m³/s)".' in result.notes
+
+
+def test_ignores_reserved_flow_beside_partial_match():
+    result = parse_lines("Date;Débit réservé (m³/s);Hauteur à Argentat (m)", "2026-06-01;10;0,4")
+
+    assert list_values(result) == [0.4]
+
+
+@pytest.mark.parametrize(
+    "title", ["Débit prévu (m³/s)", "Hauteur de pluie (mm)", "Cote d’alerte (m)", "Min flow (L/s)"]
+)
+def test_refuses_only_value_column_if_it_is_not_an_observation(title):
+    with pytest.raises(ReadingsFileError, match="does not look like the observed level or flow"):
+        parse_lines(f"Date;{title}", "2026-06-01;10")
+
+
+def test_location_column_keeps_other_stations_out_of_the_gauge():
+    result = parse_lines("Ouvrage;Date;Débit (m³/s)", "S1;2026-06-01;300", "S2;2026-06-01;10")
+
+    assert list_values(result) == [300]
+
+
+def test_station_column_takes_precedence_over_location_column():
+    result = parse_lines("Lieu;Station;Date;Débit (m³/s)", "Argentat;S1;2026-06-01;300")
+
+    assert list_values(result) == [300]
 
 
 def test_ignores_title_row_that_resembles_header():
