@@ -1,13 +1,26 @@
 import type { Page } from '@playwright/test';
 
 import { test as base } from './support/fixtures';
+import { LONG_NAME, stubResponse } from './support/states';
 import { blockApi, followSiteLink, openSite, relaunchOffline, stallApi } from '../e2e/support/app';
 import { stack } from '../e2e/support/stack';
 
 const TABS = ['Now', 'Ranges', 'History', 'Info', 'Access', 'Weather'];
 const FETCHING_TABS = ['History', 'Weather', 'Webcam'];
 const SITE_PATHS = ['/readings?', '/weather', '/webcams'];
-const LONG_NAME = 'La Dordogne de Monceaux-sur-Dordogne au pont de Brivezac aval';
+const PAGE_TRANSITION_MS = 500;
+/** A thin band, a gap, long labels and an open upper end. */
+const IRREGULAR_BANDS = [
+  { min: 10, max: 10.2, rating: 'NOT_PRACTICABLE', label: 'Too low' },
+  { min: 10.2, max: 20, rating: 'GOOD', label: 'Ideal for beginners, families and open canoes' },
+  { min: 60, max: 61, rating: 'CAUTION', label: '' },
+  {
+    min: 61,
+    max: null,
+    rating: 'NOT_PRACTICABLE',
+    label: 'Too high: dangerous stopper below the weir at the old mill',
+  },
+];
 
 const test = base.extend({
   /** Opens the seeded site whose name contains the argument, launching the app if needed. */
@@ -20,7 +33,11 @@ const test = base.extend({
     }),
 
   openSiteTab: ({ page, t }, provide) =>
-    provide((tab: string) => page.getByRole('tab', { name: t(`site.tabs.${tab}`) }).click()),
+    provide(async (tab: string) => {
+      await page.getByRole('tab', { name: t(`site.tabs.${tab}`) }).click();
+      // A click during the transition would scroll the pager to its target, and leave it there.
+      await page.waitForTimeout(PAGE_TRANSITION_MS);
+    }),
 
   /** Captures each of `tabs` as PREFIX-TAB. */
   captureTabs: ({ openSiteTab, captureScreen }, provide) =>
@@ -45,11 +62,12 @@ function failRequests(page: Page, path: string, status: number, code: string) {
   );
 }
 
-test('site river, then offline', async ({ page, showSite, captureTabs }) => {
+test('site river, then offline', async ({ page, t, showSite, captureTabs }) => {
   await showSite('Argentat');
   await captureTabs('site-river', [...TABS, 'Webcam']);
 
   await relaunchOffline(page);
+  await pressButton(page, t('common.dismissMessage'));
   await showSite('Argentat');
   await captureTabs('site-offline', [...TABS, 'Webcam']);
 });
@@ -114,7 +132,7 @@ test('site directions', async ({ page, t, showSite, openSiteTab, captureScreen }
 
   await failRequests(page, '/route', 404, 'NO_ROUTE');
   await pressButton(page, t('directions.changeStart'));
-  await page.mouse.click(280, 110);
+  await page.mouse.click(280, 150);
   await captureScreen('directions-no-route');
 
   await failRequests(page, '/route', 502, 'UPSTREAM_UNAVAILABLE');
@@ -139,14 +157,21 @@ test('site tabs error', async ({ page, showSite, captureTabs }) => {
 });
 
 test('site with a long name, rising fast', async ({ page, findSite, captureTabs }) => {
-  const site = { ...(await findSite('Souillac')), name: LONG_NAME };
-  await page.route(`${stack.apiUrl}/sites`, (route) => route.fulfill({ json: [site] }));
+  const site = { ...(await findSite('Argentat')), name: LONG_NAME };
+  await stubResponse(page, '/sites', [site]);
   const readings = await (await page.request.get(`${stack.apiUrl}/readings/latest`)).json();
-  await page.route(`${stack.apiUrl}/readings/latest`, (route) =>
-    route.fulfill({ json: readings.map((reading) => ({ ...reading, hourlyChange: 0.32 })) }),
-  );
+  const risingReadings = readings.map((reading) => ({ ...reading, hourlyChange: 0.32 }));
+  await stubResponse(page, '/readings/latest', risingReadings);
   await openSite(page, site.id);
   await captureTabs('site-long-name', ['Now', 'History']);
+});
+
+test('site with irregular bands', async ({ page, findSite, showSite, captureTabs }) => {
+  const { id: siteId } = await findSite('Beaulieu');
+  const threshold = { siteId, activity: 'CANOE_KAYAK', measure: 'FLOW', bands: IRREGULAR_BANDS };
+  await stubResponse(page, '/thresholds', [threshold]);
+  await showSite('Beaulieu');
+  await captureTabs('site-irregular-bands', ['Now', 'Ranges', 'History']);
 });
 
 test('site missing', async ({ page, t, captureScreen }) => {

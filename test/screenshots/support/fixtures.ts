@@ -22,6 +22,17 @@ async function listSeriousViolations(page: Page) {
     .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
 }
 
+/** Runs in the page. The preview downloads its tiles and markers, which a phone has at once. */
+function areMapsDrawn() {
+  return [...document.querySelectorAll('.leaflet-container')]
+    .filter((map) => map.checkVisibility())
+    .every(
+      (map) =>
+        map.querySelector('.leaflet-tile-loaded') &&
+        [...map.querySelectorAll('img')].every(({ complete }) => complete),
+    );
+}
+
 export const test = base.extend({
   fontScale: [1, { option: true }],
   runsAxe: [false, { option: true }],
@@ -47,6 +58,7 @@ export const test = base.extend({
 
     await provide(async (name: string, { fullPage = false } = {}) => {
       if (fontScale !== 1) await page.evaluate(scaleTexts, fontScale);
+      await page.waitForFunction(areMapsDrawn);
       await page.waitForTimeout(TRANSITION_TIMEOUT_MS);
       await page.screenshot({
         fullPage,
