@@ -5,7 +5,7 @@ import { buildSiteLink } from '@/app/deepLinks';
 import type { SiteTabName } from '@/components/screens/site/siteTabParams';
 import type { Services } from '@/services/services';
 
-import { advanceTime, renderApp } from './render';
+import { advanceTime, pressControl, renderApp } from './render';
 
 export async function followSiteLink({ links }, siteId: string) {
   act(() => links.emit(buildSiteLink(siteId)));

@@ -1,10 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { Circle, Line, Svg } from 'react-native-svg';
 
 import { SPACING } from '@/constants/layout';
-import { usePalette } from '@/context/ThemeContext';
 import { findNearestPoint, type HistoryPeriod, type HistoryPoint } from '@/domain/history';
 import { useFormatters } from '@/hooks/useFormatters';
 
@@ -12,10 +10,11 @@ import { ChartText, estimateTextWidth, useChartFontScale } from './ChartText';
 import {
   buildHistoryGeometry,
   computeSeriesDomain,
-  type HistoryGeometry,
   type HistorySeries,
 } from './geometry/historyGeometry';
 import { HistoryPlot, PLOT_END_PADDING } from './HistoryPlot';
+import { PointMarker } from './PointMarker';
+import { TimeAxis } from './TimeAxis';
 import { ValueAxis } from './ValueAxis';
 
 interface HistoryChartProps {
@@ -76,7 +75,7 @@ export function HistoryChart({
       <ValueAxis ticks={geometry.valueTicks} width={axisWidth} formatTick={formatTick} />
       <GestureDetector gesture={scrubGesture}>
         <View style={{ marginLeft: axisWidth }}>
-          <HistoryPlot geometry={geometry} />
+          <HistoryPlot geometry={geometry} period={period} />
           {markedPoint && (
             <PointMarker geometry={geometry} point={markedPoint} hasRule={selectedPoint !== null} />
           )}
@@ -86,56 +85,3 @@ export function HistoryChart({
     </View>
   );
 }
-
-interface PointMarkerProps {
-  geometry: HistoryGeometry;
-  point: HistoryPoint;
-  hasRule: boolean;
-}
-
-function PointMarker({ geometry, point, hasRule }: PointMarkerProps): ReactElement {
-  const { accent, background } = usePalette();
-  const { width, height, xScale, yScale } = geometry;
-  const x = xScale(point.time);
-  return (
-    <Svg width={width + PLOT_END_PADDING} height={height} style={styles.overlay}>
-      {hasRule && <Line x1={x} x2={x} y2={height} stroke={accent} strokeWidth={1.5} />}
-      <Circle
-        cx={x}
-        cy={yScale(point.value)}
-        r={6}
-        fill={accent}
-        stroke={background}
-        strokeWidth={2}
-      />
-    </Svg>
-  );
-}
-
-interface TimeAxisProps {
-  geometry: HistoryGeometry;
-  period: HistoryPeriod;
-}
-
-const TIME_LABEL_WIDTH = 96;
-
-function TimeAxis({ geometry, period }: TimeAxisProps): ReactElement {
-  const { formatTimeTick } = useFormatters();
-  return (
-    <View style={{ height: geometry.labelHeight + SPACING.xs }}>
-      {geometry.tickTimes.map((time) => (
-        <ChartText
-          key={time}
-          style={[styles.timeLabel, { left: geometry.xScale(time) - TIME_LABEL_WIDTH / 2 }]}
-        >
-          {formatTimeTick(time, period)}
-        </ChartText>
-      ))}
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  overlay: { position: 'absolute' },
-  timeLabel: { position: 'absolute', bottom: 0, width: TIME_LABEL_WIDTH, textAlign: 'center' },
-});

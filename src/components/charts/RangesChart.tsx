@@ -1,34 +1,33 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Line, Rect, Svg } from 'react-native-svg';
 
-import type { Threshold } from '@/api/types';
-import { Icon } from '@/components/icons/Icon';
-import { RATING_ICONS } from '@/constants/icons';
+import type { Band, Threshold } from '@/api/types';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { usePalette } from '@/context/ThemeContext';
 import { listBounds } from '@/domain/ranges';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { ChartText, estimateTextWidth, useChartFontScale } from './ChartText';
-import { buildRangesGeometry, type RangesRow } from './geometry/rangesGeometry';
+import { buildRangesGeometry } from './geometry/rangesGeometry';
+import { RAIL_WIDTH, RangesRow } from './RangesRow';
 import { ValueAxis } from './ValueAxis';
 
 interface RangesChartProps {
   threshold: Threshold;
   marker: { value: number; label: string } | null;
-  width: number;
+  /** The band that decides the rating, if one does. */
+  highlightedBand: Band | null;
   preferredHeight: number;
 }
 
-const ROW_GAP = 3;
+const MARKER_DOT_SIZE = 16;
 
 /** The bands as horizontal blocks along a vertical value axis, with a line at the marked value. */
 export function RangesChart({
   threshold: { bands, measure },
   marker,
-  width,
+  highlightedBand,
   preferredHeight,
 }: RangesChartProps): ReactElement {
   const { t } = useTranslation();
@@ -44,78 +43,58 @@ export function RangesChart({
     return `${formatBandLabel(band)}, ${formatBandRange(band, measure)}, ${rating}`;
   });
   const description = [t('site.ranges.chartLabel'), marker?.label, ...bandDescriptions];
+  const markerFill = { backgroundColor: palette.textPrimary };
 
   return (
-    <View accessible role="img" aria-label={description.filter(Boolean).join('. ')}>
-      <Svg width={width} height={geometry.height}>
-        {geometry.rows.map(({ band, top, height }) => (
-          <Rect
-            key={top}
-            x={axisWidth}
-            y={top + ROW_GAP / 2}
-            width={width - axisWidth}
-            height={height - ROW_GAP}
-            rx={RADIUS.control}
-            fill={palette.rating[band?.rating ?? 'UNKNOWN'].background}
-          />
-        ))}
-        {geometry.marker && (
-          <Line
-            x1={axisWidth - SPACING.xs}
-            x2={width - 1}
-            y1={geometry.marker.y}
-            y2={geometry.marker.y}
-            stroke={palette.textPrimary}
-            strokeWidth={2}
-            strokeLinecap="round"
-          />
-        )}
-      </Svg>
+    <View
+      accessible
+      role="img"
+      aria-label={description.filter(Boolean).join('. ')}
+      style={{ height: geometry.height }}
+    >
       <ValueAxis ticks={geometry.ticks} width={axisWidth} formatTick={formatTick} />
       {geometry.rows.map((row) => (
-        <RowLabel key={row.top} row={row} left={axisWidth + SPACING.md} />
+        <RangesRow
+          key={row.top}
+          row={row}
+          left={axisWidth}
+          isHighlighted={row.band !== null && row.band === highlightedBand}
+        />
       ))}
       {marker && geometry.marker && (
-        <View
-          style={[
-            styles.marker,
-            geometry.marker.labelBox,
-            { backgroundColor: palette.textPrimary },
-          ]}
-        >
-          <ChartText variant="captionStrong" color={palette.background}>
-            {marker.label}
-          </ChartText>
-        </View>
+        <>
+          <View style={[styles.markerLine, { left: axisWidth, top: geometry.marker.y }]}>
+            <View style={[styles.markerDot, markerFill, { borderColor: palette.background }]} />
+            <View style={[styles.markerRule, markerFill]} />
+          </View>
+          <View style={[styles.markerLabel, geometry.marker.labelBox, markerFill]}>
+            <ChartText variant="captionStrong" color={palette.background}>
+              {marker.label}
+            </ChartText>
+          </View>
+        </>
       )}
     </View>
   );
 }
 
-function RowLabel({ row, left }: { row: RangesRow; left: number }): ReactElement {
-  const { formatBandLabel } = useFormatters();
-  const rating = row.band?.rating ?? 'UNKNOWN';
-  const color = usePalette().rating[rating].text;
-  return (
-    <View style={[styles.rowLabel, row.labelBox, { left }]}>
-      <Icon name={RATING_ICONS[rating]} size={16} color={color} />
-      <ChartText variant="label" color={color} numberOfLines={2} style={styles.rowText}>
-        {formatBandLabel(row.band)}
-      </ChartText>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  rowLabel: {
+  markerLine: {
     position: 'absolute',
-    right: SPACING.sm,
+    right: 0,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    marginTop: -MARKER_DOT_SIZE / 2,
+    marginLeft: (RAIL_WIDTH - MARKER_DOT_SIZE) / 2,
   },
-  rowText: { flex: 1 },
-  marker: {
+  markerDot: {
+    width: MARKER_DOT_SIZE,
+    height: MARKER_DOT_SIZE,
+    borderWidth: 2,
+    borderRadius: RADIUS.pill,
+  },
+  markerRule: { flex: 1, height: 2, marginLeft: -SPACING.xs },
+  markerLabel: {
     position: 'absolute',
     right: SPACING.md,
     justifyContent: 'center',

@@ -6,17 +6,16 @@ import { Icon } from '@/components/icons/Icon';
 import type { IconName } from '@/constants/icons';
 import { usePalette } from '@/context/ThemeContext';
 
-/** The wave paths are drawn for this size. */
-const SIZE = 88;
-const DISC = { cx: SIZE / 2, cy: SIZE / 2, r: SIZE / 2 };
+const DISC = { cx: 44, cy: 44, r: 44 };
+const ICON_SIZE_RATIO = 0.41;
 
 /** An icon above the water line of a disc. */
-export function WaterEmblem({ icon }: { icon: IconName }): ReactElement {
+export function WaterEmblem({ icon, size }: { icon: IconName; size: number }): ReactElement {
   const { accent, accentTone } = usePalette();
   const clipId = useId();
   return (
     <View aria-hidden>
-      <Svg width={SIZE} height={SIZE}>
+      <Svg width={size} height={size} viewBox="0 0 88 88">
         <Defs>
           <ClipPath id={clipId}>
             <Circle {...DISC} />
@@ -30,10 +29,12 @@ export function WaterEmblem({ icon }: { icon: IconName }): ReactElement {
         </G>
       </Svg>
       <View style={styles.icon}>
-        <Icon name={icon} size={36} color={accentTone.text} />
+        <Icon name={icon} size={Math.round(size * ICON_SIZE_RATIO)} color={accentTone.text} />
       </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ icon: { position: 'absolute', top: 17, alignSelf: 'center' } });
+const styles = StyleSheet.create({
+  icon: { position: 'absolute', top: '19%', alignSelf: 'center' },
+});

@@ -3,6 +3,7 @@ import { SectionList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Site } from '@/api/types';
+import { LIST_RENDER_LIMITS } from '@/constants/lists';
 import type { Town } from '@/domain/map/gazetteer';
 import { useLoadStatus } from '@/hooks/useLaunchData';
 import { useSearch } from '@/hooks/useSearch';
@@ -24,6 +25,9 @@ interface ResultSection {
   data: (Site | Town)[];
 }
 
+/** In screens. Each keystroke replaces the rows, so few are mounted ahead. */
+const RESULTS_WINDOW_SIZE = 2;
+
 /** The sites, then the towns, that match `query`. It scrolls, so its parent must not. */
 export function SearchResultList({
   query,
@@ -43,6 +47,8 @@ export function SearchResultList({
 
   return (
     <SectionList
+      {...LIST_RENDER_LIMITS}
+      windowSize={RESULTS_WINDOW_SIZE}
       sections={sections.filter(({ data }) => data.length > 0)}
       keyExtractor={(item) => ('id' in item ? item.id : `${item.name}:${item.lat}:${item.lon}`)}
       keyboardShouldPersistTaps="handled"

@@ -5,6 +5,7 @@ import { WaterEmblem } from '@/components/illustrations/WaterEmblem';
 import { AppText } from '@/components/text/AppText';
 import type { IconName } from '@/constants/icons';
 import { SPACING } from '@/constants/layout';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
 interface EmptyStateProps extends PropsWithChildren {
   icon: IconName;
@@ -14,9 +15,10 @@ interface EmptyStateProps extends PropsWithChildren {
 
 /** An empty or error state, with its actions as children. Put it in a view that scrolls. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
+  const isCompact = useIsCompactLayout();
   return (
     <View style={styles.container}>
-      <WaterEmblem icon={icon} />
+      <WaterEmblem icon={icon} size={isCompact ? 64 : 88} />
       <View style={styles.texts}>
         <AppText variant="headingSmall" role="heading" style={styles.text}>
           {title}

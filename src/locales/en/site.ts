@@ -24,7 +24,7 @@ export const site = {
   },
   now: {
     hourlyChange: '{{change}} in 1 h',
-    noReadingMessage: 'Limni has nothing from this gauge. Judge the conditions from the bank.',
+    noReadingMessage: 'This gauge has sent nothing. Judge the conditions from the bank.',
     risingFastMessage: 'The water may already be higher than this. Keep a way back to the bank.',
     plannedAlert: 'Coming up: {{title}}',
     openWebcam: 'See the webcam',
@@ -75,7 +75,7 @@ export const site = {
       '{{measure}} over {{period}}. Lowest {{lowest}}. Highest {{highest}}. Latest {{latest}}.',
     gapCount_one: '{{count}} gap in the readings.',
     gapCount_other: '{{count}} gaps in the readings.',
-    scrubHint: 'Press and slide on the chart to read a value.',
+    scrubHint: 'Slide to read a value',
     otherMeasure: {
       LEVEL: 'This activity’s ranges are on the level chart.',
       FLOW: 'This activity’s ranges are on the flow chart.',
@@ -129,12 +129,12 @@ export const site = {
     today: 'Today',
     tomorrow: 'Tomorrow',
     temperatureRange: 'from {{min}} to {{max}}',
-    forecastExpired: 'This forecast has run out. Pull down to refresh.',
+    forecastExpired: 'The saved forecast is out of date. Pull down to refresh.',
     credit: 'Weather data: Open-Meteo.com (CC BY 4.0)',
     rainCaution: 'Rain upstream can raise the water here, even under a clear sky.',
     failedTitle: 'Weather couldn’t be loaded',
     upstreamMessage: 'The weather service isn’t answering. Try again in a few minutes.',
-    disabledTitle: 'No weather in this region',
+    disabledTitle: 'No forecast for this region',
     disabledMessage: 'Check your usual forecast before you set out.',
   },
   webcam: {
@@ -142,6 +142,8 @@ export const site = {
     captured: 'Captured {{time}}',
     outOfDate: 'Old image',
     refresh: 'Refresh',
+    readingsTitle: 'At the gauge',
+    caution: 'A picture doesn’t show the strength of the current, or what is coming from upstream.',
     offline: 'The webcam can’t be refreshed offline.',
     unavailableMessage: 'The webcam isn’t answering. Try again in a few minutes.',
   },
@@ -160,7 +162,8 @@ export const ratingGuide = {
     'Limni compares the latest level or flow with the ranges set for each site and activity.',
   rating: {
     GOOD: 'The water is in the usual range for this activity. That never means there is no risk.',
-    CAUTION: 'The water is low or high for this activity. Go only if you know the site.',
+    CAUTION:
+      'The water is low or high for this activity, or a release is under way. Go only if you know the site.',
     NOT_PRACTICABLE: 'The water is too low or too high, or the site is closed. Don’t go.',
     UNKNOWN:
       'No verdict: the reading is over 6 hours old, no range covers it, or alerts couldn’t be checked.',
@@ -168,7 +171,7 @@ export const ratingGuide = {
   modifiersTitle: 'Also look out for',
   alerts: {
     title: 'Alerts come first',
-    body: 'A closure makes a site Not practicable. A water release makes it Caution at best.',
+    body: 'A closure makes a site “Not practicable”. A water release makes it “Caution” at best.',
   },
   warnings: {
     title: 'Warnings beside a rating',

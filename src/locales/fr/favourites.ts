@@ -2,7 +2,7 @@ export const favourites = {
   title: 'Favoris',
   add: 'Ajouter aux favoris',
   remove: 'Retirer des favoris',
-  limitReached: 'Vous avez déjà {{max}} favoris. Retirez-en un pour ajouter ce site.',
+  limitReached: 'Vous avez déjà {{max}} favoris. Retirez-en un pour ajouter ce site.',
   empty: 'Aucun favori pour l’instant – touchez l’étoile d’un site.',
   emptyDetail: 'Comparez vos sites habituels d’un coup d’œil, même sans réseau.',
   openMap: 'Explorer la carte',

@@ -12,7 +12,7 @@ export const signIn = {
   inbox: {
     title: 'Consultez vos e-mails',
     sentTo: 'Nous avons envoyé un lien à',
-    hint: 'Ouvrez-le sur ce téléphone dans les 15 minutes. Rien reçu ? Regardez dans les indésirables.',
+    hint: 'Ouvrez-le sur ce téléphone dans les 15 minutes. Rien reçu ? Regardez dans les indésirables.',
     resend: 'Renvoyer le lien',
     resendCountdown: 'Renvoyer dans {{seconds}} s',
     changeEmail: 'Changer d’adresse',
@@ -30,7 +30,7 @@ export const signIn = {
   alreadySignedIn: 'Session déjà ouverte avec {{email}}. Déconnectez-vous pour changer de compte.',
   invalidLink: {
     title: 'Lien invalide, demandez-en un nouveau',
-    message: 'Un lien ne sert qu’une fois et reste valable 15 minutes.',
+    message: 'Un lien ne sert qu’une fois et reste valable 15 minutes.',
     action: 'Demander un nouveau lien',
   },
   failedTitle: 'Connexion impossible',

@@ -1,7 +1,7 @@
 export const site = {
   tabs: {
-    Now: 'Actuel',
-    Ranges: 'Plages',
+    Now: 'Maintenant',
+    Ranges: 'Seuils',
     History: 'Historique',
     Info: 'Infos',
     Access: 'Accès',
@@ -20,12 +20,13 @@ export const site = {
   },
   noGauge: {
     title: 'Pas de station de mesure',
-    message: 'L’eau n’est pas mesurée sur ce site. Jugez des conditions depuis la berge.',
+    message:
+      'Ni le niveau ni le débit ne sont mesurés ici. Évaluez les conditions depuis la berge.',
   },
   now: {
     hourlyChange: '{{change}} en 1 h',
-    noReadingMessage: 'Limni n’a rien reçu de cette station. Jugez des conditions depuis la berge.',
-    risingFastMessage: 'L’eau est peut-être déjà plus haute. Gardez un accès à la berge.',
+    noReadingMessage: 'Cette station n’a rien transmis. Évaluez les conditions depuis la berge.',
+    risingFastMessage: 'L’eau est peut-être déjà plus haute. Restez à portée de la berge.',
     plannedAlert: 'À venir : {{title}}',
     openWebcam: 'Voir la webcam',
     alertHint: 'Ouvre l’alerte complète',
@@ -59,7 +60,7 @@ export const site = {
     emptyMessage: 'Limni donnera un indice dès que le partenaire du site aura fixé ses limites.',
   },
   history: {
-    measureLabel: 'Grandeur',
+    measureLabel: 'Type de mesure',
     periodLabel: 'Période',
     period: { '24h': '24 h', '7d': '7 j', '30d': '30 j' },
     periodInWords: {
@@ -69,18 +70,18 @@ export const site = {
     },
     lowest: 'Minimum',
     highest: 'Maximum',
-    latest: 'Dernière',
-    gap: 'sans mesure',
+    latest: 'Dernier relevé',
+    gap: 'pas de mesure',
     summary:
       '{{measure}} sur {{period}}. Minimum {{lowest}}. Maximum {{highest}}. Dernière mesure {{latest}}.',
     gapCount_one: '{{count}} interruption des mesures.',
     gapCount_other: '{{count}} interruptions des mesures.',
-    scrubHint: 'Faites glisser le doigt sur la courbe pour lire une valeur.',
+    scrubHint: 'Glissez pour lire une valeur',
     otherMeasure: {
       LEVEL: 'Les plages de cette activité figurent sur la courbe du niveau.',
       FLOW: 'Les plages de cette activité figurent sur la courbe du débit.',
     },
-    partial: 'Seuls 7 jours sont enregistrés sur ce téléphone. Les 30 demandent une connexion.',
+    partial: 'Seuls 7 jours sont enregistrés. Il faut une connexion pour voir les 30 jours.',
     emptyTitle: 'Aucune mesure sur {{period}}',
     emptyMessage: 'Essayez une autre période ou tirez pour actualiser.',
     failedTitle: 'Impossible de charger l’historique',
@@ -94,7 +95,7 @@ export const site = {
   },
   access: {
     plan: 'Plan d’accès',
-    enlargeHint: 'Touchez-le pour l’agrandir',
+    enlargeHint: 'Touchez pour agrandir',
     noPlanTitle: 'Pas encore de plan d’accès',
     noPlanMessage: 'Suivez la signalisation sur place pour rejoindre l’eau.',
     parking: 'Parking',
@@ -103,9 +104,9 @@ export const site = {
     noParking: 'Aucun parking n’est indiqué. L’itinéraire mène au site même.',
     expandMap: 'Agrandir la carte',
     routeFromMe: 'Itinéraire depuis ma position',
-    routingOffline: 'Le calcul d’itinéraire demande une connexion.',
+    routingOffline: 'Le calcul d’itinéraire nécessite une connexion.',
     openInMapsApp: 'Ouvrir dans l’appli de cartes',
-    noMapsApp: 'Aucune appli de cartes n’a pu s’ouvrir',
+    noMapsApp: 'Impossible d’ouvrir une appli de cartes',
   },
   weather: {
     condition: {
@@ -130,11 +131,11 @@ export const site = {
     tomorrow: 'Demain',
     temperatureRange: 'de {{min}} à {{max}}',
     forecastExpired: 'Les prévisions enregistrées sont dépassées. Tirez pour les actualiser.',
-    credit: 'Données météo d’Open-Meteo.com (CC BY 4.0)',
+    credit: 'Données météo : Open-Meteo.com (CC BY 4.0)',
     rainCaution: 'La pluie en amont peut faire monter l’eau ici, même par beau temps.',
     failedTitle: 'Impossible de charger la météo',
     upstreamMessage: 'Le service météo ne répond pas. Réessayez dans quelques minutes.',
-    disabledTitle: 'Pas de météo dans cette région',
+    disabledTitle: 'Pas de prévisions pour cette région',
     disabledMessage: 'Consultez vos prévisions habituelles avant de partir.',
   },
   webcam: {
@@ -142,6 +143,8 @@ export const site = {
     captured: 'Prise de vue : {{time}}',
     outOfDate: 'Image ancienne',
     refresh: 'Actualiser',
+    readingsTitle: 'À la station de mesure',
+    caution: 'Une image ne montre ni la force du courant ni ce qui arrive de l’amont.',
     offline: 'La webcam ne peut pas être actualisée hors ligne.',
     unavailableMessage: 'La webcam ne répond pas. Réessayez dans quelques minutes.',
   },
@@ -161,7 +164,7 @@ export const ratingGuide = {
   rating: {
     GOOD: 'L’eau est dans la plage habituelle de cette activité. Le risque n’est jamais nul.',
     CAUTION:
-      'L’eau est basse ou haute pour cette activité. N’y allez que si vous connaissez le site.',
+      'L’eau est basse ou haute pour cette activité, ou un lâcher est en cours. N’y allez que si vous connaissez le site.',
     NOT_PRACTICABLE: 'L’eau est trop basse ou trop haute, ou le site est fermé. N’y allez pas.',
     UNKNOWN:
       'Pas d’avis : la mesure a plus de 6 heures, aucune plage ne la couvre, ou les alertes n’ont pas pu être vérifiées.',
@@ -169,7 +172,7 @@ export const ratingGuide = {
   modifiersTitle: 'À surveiller aussi',
   alerts: {
     title: 'Les alertes priment',
-    body: 'Une fermeture classe le site Impraticable. Un lâcher d’eau le classe au mieux Prudence.',
+    body: 'Une fermeture classe le site « Impraticable ». Un lâcher d’eau le classe au mieux « Prudence ».',
   },
   warnings: {
     title: 'Les avertissements',

@@ -8,6 +8,8 @@ export type LinearScale = ScaleLinear<number, number>;
 export interface LineGeometry {
   /** SVG path data, with one subpath per segment between gaps. */
   path: string;
+  /** `path` with each subpath closed along the bottom of the plot. */
+  areaPath: string;
   /** The readings that have a gap on both sides. */
   dots: { x: number; y: number }[];
 }
@@ -24,11 +26,16 @@ export function buildLineGeometry(
     .y(({ value }) => yScale(value))
     .digits(1);
   const segments = splitAtGaps(points);
+  const subpaths = segments
+    .filter((segment) => segment.length > 1)
+    .map((segment) => downsampleSegment(segment, bucketDurationMs))
+    .map((vertices) => ({ data: buildPath(vertices), startX: xScale(vertices[0]?.time ?? 0) }));
+  const [baselineY] = yScale.range();
 
   return {
-    path: segments
-      .filter((segment) => segment.length > 1)
-      .map((segment) => buildPath(downsampleSegment(segment, bucketDurationMs)))
+    path: subpaths.map(({ data }) => data).join(''),
+    areaPath: subpaths
+      .map(({ data, startX }) => `${data}V${baselineY}H${startX.toFixed(1)}Z`)
       .join(''),
     dots: segments
       .filter((segment) => segment.length === 1)

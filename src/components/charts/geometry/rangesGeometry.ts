@@ -10,7 +10,7 @@ interface VerticalBox {
   height: number;
 }
 
-export interface RangesRow extends VerticalBox {
+export interface RowGeometry extends VerticalBox {
   /** Null for a gap between bands, or for the interval beyond them that contains the value. */
   band: Band | null;
   labelBox: VerticalBox;
@@ -18,7 +18,7 @@ export interface RangesRow extends VerticalBox {
 
 export interface RangesGeometry {
   height: number;
-  rows: RangesRow[];
+  rows: RowGeometry[];
   ticks: ValueTick[];
   marker: { y: number; labelBox: VerticalBox } | null;
 }

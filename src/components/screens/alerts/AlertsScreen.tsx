@@ -8,6 +8,7 @@ import { DataAge } from '@/components/states/DataAge';
 import { PullToRefresh } from '@/components/states/PullToRefresh';
 import { AppText } from '@/components/text/AppText';
 import { SPACING } from '@/constants/layout';
+import { LIST_RENDER_LIMITS } from '@/constants/lists';
 import { listActiveAlerts, listUpcomingAlerts } from '@/domain/alerts';
 import { useLaunchItems } from '@/hooks/useLaunchData';
 import { useManualRefresh } from '@/hooks/useManualRefresh';
@@ -47,6 +48,7 @@ export function AlertsScreen(): ReactElement {
       <SectionList
         // Another filter starts again from its newest alert.
         key={String(isFavouritesOnly)}
+        {...LIST_RENDER_LIMITS}
         sections={sections}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={styles.list}

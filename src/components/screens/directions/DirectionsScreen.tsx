@@ -9,8 +9,9 @@ import { RoundButton } from '@/components/buttons/RoundButton';
 import { MapView } from '@/components/map/MapView';
 import { AppText } from '@/components/text/AppText';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
-import { buildPadding } from '@/domain/camera';
+import { buildPadding } from '@/domain/map/camera';
 import { useIsOffline } from '@/hooks/useLaunchData';
+import { useLocationRequest } from '@/hooks/useLocationRequest';
 import type { LocationResult } from '@/services/location';
 import type { MapHandle, MapMarker } from '@/services/map';
 
@@ -33,7 +34,14 @@ function buildStartMarker({ lat, lon }: Position, label: string): MapMarker {
   return { id: 'start', icon: 'route-start', lat, lon, label };
 }
 
-export function DirectionsScreen({ site, location }: DirectionsScreenProps): ReactElement {
+function buildUserMarker(location: LocationResult | undefined, label: string): MapMarker | null {
+  return location?.status === 'FOUND' ? buildStartMarker(location.position, label) : null;
+}
+
+export function DirectionsScreen({
+  site,
+  location: initialLocation,
+}: DirectionsScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -41,11 +49,9 @@ export function DirectionsScreen({ site, location }: DirectionsScreenProps): Rea
   const mapRef = useRef<MapHandle>(null);
   const [mapHeight, setMapHeight] = useState(0);
   const [isSearching, setIsSearching] = useState(false);
-  const [start, setStart] = useState(
-    location?.status === 'FOUND'
-      ? buildStartMarker(location.position, t('directions.fromUser'))
-      : null,
-  );
+  const { isLocating, requestPosition } = useLocationRequest();
+  const [location, setLocation] = useState(initialLocation);
+  const [start, setStart] = useState(buildUserMarker(initialLocation, t('directions.fromUser')));
   const destination = useDestinationMarker(site);
   const result = useRoutingResult(start, destination);
   const routeLine = result?.status === 'FOUND' ? result.route.coordinates : undefined;
@@ -54,12 +60,22 @@ export function DirectionsScreen({ site, location }: DirectionsScreenProps): Rea
   useEffect(() => {
     if (!routeLine || !start) return;
     const padding = { ...ROUTE_PADDING, top: ROUTE_PADDING.top + insets.top + TOUCH_TARGET_SIZE };
-    mapRef.current?.moveCamera({ positions: [start, ...routeLine], padding });
+    mapRef.current?.moveCamera({
+      positions: [start, ...routeLine],
+      maxZoom: DESTINATION_ZOOM,
+      padding,
+    });
   }, [routeLine, start, insets.top, mapHeight]);
 
   function handleMapPress(position: Position): void {
     const isChoosingStart = !isOffline && (start === null || result?.status === 'NO_ROUTE');
     if (isChoosingStart) setStart(buildStartMarker(position, t('directions.fromMapPoint')));
+  }
+
+  async function startFromUser(): Promise<void> {
+    const nextLocation = await requestPosition();
+    setLocation(nextLocation);
+    setStart(buildUserMarker(nextLocation, t('directions.fromUser')));
   }
 
   function selectSearchResult(searchResult: Position & { name: string }): void {
@@ -83,8 +99,16 @@ export function DirectionsScreen({ site, location }: DirectionsScreenProps): Rea
             onPress={handleMapPress}
             style={styles.fill}
           />
-          <View style={[styles.backButton, { top: insets.top + SPACING.sm }]}>
+          <View style={[styles.toolbar, { top: insets.top + SPACING.sm }]}>
             <RoundButton icon="chevron-left" label={t('common.back')} onPress={navigation.goBack} />
+            {!isOffline && (
+              <RoundButton
+                icon="crosshairs-gps"
+                label={t('site.access.routeFromMe')}
+                busy={isLocating}
+                onPress={startFromUser}
+              />
+            )}
           </View>
         </View>
         <ScrollView alwaysBounceVertical={false} style={styles.panel}>
@@ -102,7 +126,7 @@ export function DirectionsScreen({ site, location }: DirectionsScreenProps): Rea
             ) : (
               <StartPrompt location={location} onSearch={() => setIsSearching(true)} />
             )}
-            <MapsAppButton site={site} />
+            <MapsAppButton site={site} variant={routeLine ? 'primary' : 'secondary'} />
           </View>
         </ScrollView>
       </View>
@@ -115,7 +139,14 @@ export function DirectionsScreen({ site, location }: DirectionsScreenProps): Rea
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  backButton: { position: 'absolute', left: SPACING.lg },
+  toolbar: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
   panel: { flexGrow: 0, maxHeight: '55%' },
   panelContent: { gap: SPACING.md, padding: SPACING.lg },
 });

@@ -8,7 +8,12 @@ import { useServices } from '@/context/ServicesContext';
 import { getDestination } from '@/domain/access';
 import { showSnackbar } from '@/stores/snackbarStore';
 
-export function MapsAppButton({ site }: { site: Site }): ReactElement {
+interface MapsAppButtonProps {
+  site: Site;
+  variant: 'primary' | 'secondary';
+}
+
+export function MapsAppButton({ site, variant }: MapsAppButtonProps): ReactElement {
   const { t } = useTranslation();
   const { links } = useServices();
 
@@ -20,7 +25,7 @@ export function MapsAppButton({ site }: { site: Site }): ReactElement {
 
   return (
     <Button
-      variant="secondary"
+      variant={variant}
       icon="open-in-new"
       label={t('site.access.openInMapsApp')}
       onPress={openMapsApp}

@@ -8,6 +8,7 @@ import { Skeleton, SkeletonBlock } from '@/components/states/Skeleton';
 import { AppText } from '@/components/text/AppText';
 import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsOffline } from '@/hooks/useLaunchData';
 import type { RoutingResult } from '@/services/routing';
 
 interface RouteSummaryProps {
@@ -26,6 +27,7 @@ export function RouteSummary({
 }: RouteSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance, formatDuration } = useFormatters();
+  const isOffline = useIsOffline();
 
   if (result === null) {
     return (
@@ -60,13 +62,14 @@ export function RouteSummary({
         />
       )}
       {status === 'UNAVAILABLE' && (
-        <Button icon="refresh" label={t('common.retry')} onPress={onRetry} />
+        <Button icon="refresh" label={t('common.retry')} disabled={isOffline} onPress={onRetry} />
       )}
       {(status === 'FOUND' || status === 'NO_ROUTE') && (
         <Button
           variant="secondary"
           icon="map-marker-plus-outline"
           label={t('directions.changeStart')}
+          disabled={isOffline}
           onPress={onChangeStart}
         />
       )}

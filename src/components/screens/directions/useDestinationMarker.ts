@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { Site } from '@/api/types';
 import { useActivityChoice } from '@/components/screens/site/useActivityChoice';
+import { BASEMAP } from '@/constants/basemap';
 import { getDestination, getParkingPosition } from '@/domain/access';
-import { getSiteIcon } from '@/domain/markerIcons';
+import { getSiteIcon } from '@/domain/map/markerIcons';
 import type { MapMarker } from '@/services/map';
 
-/** The basemap is sharpest at this zoom. */
-export const DESTINATION_ZOOM = 10;
+/** Above this zoom, the basemap's tiles are enlarged and blur. */
+export const DESTINATION_ZOOM = BASEMAP.regionMaxZoom;
 
 /** One marker only: at the basemap's scale, a site's marker would cover that of its parking. */
 export function useDestinationMarker(site: Site): MapMarker {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { Card } from '@/components/layout/Card';
 import { AppText } from '@/components/text/AppText';
 import { COMPACT_MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/layout';
 import { usePalette } from '@/context/ThemeContext';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
 import { SafetyNotice } from './SafetyNotice';
 
@@ -23,14 +24,33 @@ interface DisclaimerScreenProps {
 export function DisclaimerScreen({ isUpdate, onAccept }: DisclaimerScreenProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const paddingBottom = useSafeAreaInsets().bottom + SPACING.xl;
+  const insets = useSafeAreaInsets();
+  const isCompact = useIsCompactLayout();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const paddingBottom = insets.bottom + SPACING.lg;
 
   return (
-    <ScrollView bounces={false} contentContainerStyle={styles.content}>
-      <View style={styles.banner}>
-        <Landscape kind="river" />
-      </View>
-      <View style={[styles.sheet, { backgroundColor: palette.background, paddingBottom }]}>
+    <ScrollView
+      ref={scrollViewRef}
+      bounces={false}
+      // The scroll bar shows that Accept lies further down. Only Android can keep it on.
+      persistentScrollbar
+      onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
+      style={isCompact && { marginTop: insets.top }}
+      contentContainerStyle={styles.fullHeight}
+    >
+      {!isCompact && (
+        <View style={styles.banner}>
+          <Landscape kind="river" />
+        </View>
+      )}
+      <View
+        style={[
+          styles.sheet,
+          isCompact && styles.fullHeight,
+          { backgroundColor: palette.background, paddingBottom },
+        ]}
+      >
         <View style={styles.titles}>
           <View style={styles.brand}>
             <Icon name="waves" size={20} color={palette.accent} />
@@ -38,7 +58,11 @@ export function DisclaimerScreen({ isUpdate, onAccept }: DisclaimerScreenProps):
               {t('common.appName')}
             </AppText>
           </View>
-          <AppText variant="title" role="heading" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+          <AppText
+            variant={isCompact ? 'heading' : 'title'}
+            role="heading"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {t('disclaimer.title')}
           </AppText>
         </View>
@@ -57,7 +81,7 @@ export function DisclaimerScreen({ isUpdate, onAccept }: DisclaimerScreenProps):
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
+  fullHeight: { flexGrow: 1 },
   banner: { flexGrow: 1, minHeight: 110, marginBottom: -RADIUS.sheet },
   sheet: {
     gap: SPACING.xl,
@@ -68,5 +92,5 @@ const styles = StyleSheet.create({
   titles: { gap: SPACING.xs },
   brand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   update: { marginTop: -SPACING.sm, paddingVertical: SPACING.md },
-  accept: { marginTop: SPACING.sm },
+  accept: { marginTop: 'auto' },
 });

@@ -6,6 +6,8 @@ import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 import type { Site } from '@/api/types';
 import { PullToRefresh } from '@/components/states/PullToRefresh';
 import { SPACING } from '@/constants/layout';
+import { LIST_RENDER_LIMITS } from '@/constants/lists';
+import { MAX_FAVOURITES } from '@/domain/favourites';
 import { useManualRefresh } from '@/hooks/useManualRefresh';
 import { reorderFavourites } from '@/stores/favouritesStore';
 
@@ -18,7 +20,7 @@ const OPAQUE_DRAGGED_ROW = { opacity: 1 };
 export function FavouritesList({ sites }: { sites: Site[] }): ReactElement {
   const { t } = useTranslation();
   const { isRefreshing, refreshData } = useManualRefresh();
-  const { isTouching, canPullToRefresh, listProps } = useDragGesture();
+  const { isTouching, isDragging, listProps } = useDragGesture();
 
   function moveSite(fromIndex: number, toIndex: number): void {
     reorderFavourites(reorderItems(sites, fromIndex, toIndex).map(({ id }) => id));
@@ -33,6 +35,9 @@ export function FavouritesList({ sites }: { sites: Site[] }): ReactElement {
 
   return (
     <ReorderableList
+      {...LIST_RENDER_LIMITS}
+      // A dragged row would disappear if scrolling unmounted its cell.
+      windowSize={isDragging ? MAX_FAVOURITES : LIST_RENDER_LIMITS.windowSize}
       data={sites}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
@@ -47,7 +52,8 @@ export function FavouritesList({ sites }: { sites: Site[] }): ReactElement {
       ListHeaderComponent={<OverflowNotice style={styles.notice} />}
       refreshControl={
         <PullToRefresh
-          enabled={canPullToRefresh || isRefreshing}
+          // On Android, dragging a row down would also pull the control.
+          enabled={!isDragging || isRefreshing}
           refreshing={isRefreshing}
           onRefresh={refreshData}
         />
@@ -62,6 +68,6 @@ export function FavouritesList({ sites }: { sites: Site[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingBottom: SPACING.sm },
+  list: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
   notice: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
 });

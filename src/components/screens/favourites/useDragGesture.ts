@@ -6,8 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 interface DragGesture {
   /** True while a finger is on the list. */
   isTouching: SharedValue<boolean>;
-  /** False during a drag: on Android, dragging a row down would also pull the refresh control. */
-  canPullToRefresh: boolean;
+  isDragging: boolean;
   listProps: { panGesture: PanGesture; onDragStart: () => void; onDragEnd: () => void };
 }
 
@@ -17,8 +16,8 @@ interface DragGesture {
  */
 export function useDragGesture(): DragGesture {
   const isTouching = useSharedValue(false);
-  const isDragging = useSharedValue(false);
-  const [canPullToRefresh, setCanPullToRefresh] = useState(true);
+  const canActivatePan = useSharedValue(false);
+  const [isDragging, setIsDragging] = useState(false);
 
   const panGesture = useMemo(() => {
     const endTouch = () => {
@@ -33,22 +32,22 @@ export function useDragGesture(): DragGesture {
       })
       .onTouchesMove((_event, gestureState) => {
         'worklet';
-        if (isDragging.get()) gestureState.activate();
+        if (canActivatePan.get()) gestureState.activate();
       })
       .onTouchesUp(endTouch)
       .onTouchesCancelled(endTouch);
-  }, [isDragging, isTouching]);
+  }, [canActivatePan, isTouching]);
 
   const onDragStart = () => {
     'worklet';
-    isDragging.set(true);
-    scheduleOnRN(setCanPullToRefresh, false);
+    canActivatePan.set(true);
+    scheduleOnRN(setIsDragging, true);
   };
   const onDragEnd = () => {
     'worklet';
-    isDragging.set(false);
-    scheduleOnRN(setCanPullToRefresh, true);
+    canActivatePan.set(false);
+    scheduleOnRN(setIsDragging, false);
   };
 
-  return { isTouching, canPullToRefresh, listProps: { panGesture, onDragStart, onDragEnd } };
+  return { isTouching, isDragging, listProps: { panGesture, onDragStart, onDragEnd } };
 }

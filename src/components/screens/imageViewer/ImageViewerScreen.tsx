@@ -16,9 +16,15 @@ import { ZoomableImage } from './ZoomableImage';
 export interface ImageViewerParams {
   images: { url: string; label: string }[];
   initialIndex?: number;
+  /** Replaces the zoom hint, and stays visible while zoomed. */
+  caption?: string;
 }
 
-export function ImageViewerScreen({ images, initialIndex = 0 }: ImageViewerParams): ReactElement {
+export function ImageViewerScreen({
+  images,
+  initialIndex = 0,
+  caption,
+}: ImageViewerParams): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
@@ -26,6 +32,7 @@ export function ImageViewerScreen({ images, initialIndex = 0 }: ImageViewerParam
   const { width, height } = useSafeAreaFrame();
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
   const [isZoomed, setIsZoomed] = useState(false);
+  const [isPinching, setIsPinching] = useState(false);
 
   return (
     <View style={styles.screen}>
@@ -35,7 +42,7 @@ export function ImageViewerScreen({ images, initialIndex = 0 }: ImageViewerParam
         index={initialIndex}
         // Each page holds a full-size bitmap, so only the neighbours stay mounted.
         windowSize={3}
-        disableGesture={isZoomed}
+        disableGesture={isZoomed || isPinching || images.length === 1}
         onChangeIndex={({ index }) => setCurrentIndex(index)}
         renderItem={({ item }) => (
           <ZoomableImage
@@ -43,6 +50,8 @@ export function ImageViewerScreen({ images, initialIndex = 0 }: ImageViewerParam
             viewport={{ width, height }}
             isZoomed={isZoomed}
             onZoomChange={setIsZoomed}
+            onPinchChange={setIsPinching}
+            onDismiss={navigation.goBack}
           />
         )}
       />
@@ -52,8 +61,11 @@ export function ImageViewerScreen({ images, initialIndex = 0 }: ImageViewerParam
           style={{ top: insets.top + SPACING.lg }}
         />
       )}
-      {!isZoomed && (
-        <ImageCaption text={t('images.zoomHint')} style={{ bottom: insets.bottom + SPACING.lg }} />
+      {(caption !== undefined || !isZoomed) && (
+        <ImageCaption
+          text={caption ?? t('images.zoomHint')}
+          style={{ bottom: insets.bottom + SPACING.lg }}
+        />
       )}
       <View style={[styles.closeButton, { top: insets.top + SPACING.sm }]}>
         <RoundButton icon="close" label={t('common.close')} onPress={navigation.goBack} />

@@ -3,7 +3,12 @@ import type { LayoutChangeEvent, LayoutRectangle } from 'react-native';
 
 import type { Position } from '@/api/types';
 import { BASEMAP } from '@/constants/basemap';
-import { getViewportBounds, type Padding, type Viewport } from '@/domain/map/camera';
+import {
+  getViewportBounds,
+  type CameraTarget,
+  type Padding,
+  type Viewport,
+} from '@/domain/map/camera';
 import { containsPosition } from '@/domain/map/geography';
 import type { MapHandle } from '@/services/map';
 

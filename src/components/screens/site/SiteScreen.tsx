@@ -10,14 +10,15 @@ import { prefetchSites } from '@/sync/prefetchSites';
 
 import { ShareButton } from './ShareButton';
 import { SiteFrame } from './SiteFrame';
-import type { SiteTabName } from './siteTabParams';
+import { SiteHeader } from './SiteHeader';
 import { SiteTabs } from './SiteTabs';
-import { SiteTitle } from './SiteTitle';
+import { useActivityChoice } from './useActivityChoice';
 
 export function SiteScreen({ site }: { site: Site }): ReactElement {
   const { siteApi } = useServices();
   const isOffline = useIsOffline();
-  const [focusedTab, setFocusedTab] = useState<SiteTabName>('Now');
+  const choice = useActivityChoice(site);
+  const [isNowTabFocused, setIsNowTabFocused] = useState(true);
 
   // An opened site works offline afterwards, including the tabs that were never shown.
   useEffect(() => {
@@ -27,7 +28,7 @@ export function SiteScreen({ site }: { site: Site }): ReactElement {
   return (
     <SiteFrame
       banner={<SiteImage site={site} size="full" style={StyleSheet.absoluteFill} />}
-      isBannerExpanded={focusedTab === 'Now'}
+      isBannerExpanded={isNowTabFocused}
       actions={
         <>
           <ShareButton site={site} />
@@ -35,8 +36,12 @@ export function SiteScreen({ site }: { site: Site }): ReactElement {
         </>
       }
     >
-      <SiteTitle site={site} />
-      <SiteTabs site={site} onTabFocus={setFocusedTab} />
+      <SiteHeader site={site} assessment={choice.assessment} showsVerdict={!isNowTabFocused} />
+      <SiteTabs
+        site={site}
+        choice={choice}
+        onTabFocus={(name) => setIsNowTabFocused(name === 'Now')}
+      />
     </SiteFrame>
   );
 }

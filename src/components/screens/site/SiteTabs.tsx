@@ -6,7 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import type { Site } from '@/api/types';
 import { AppText } from '@/components/text/AppText';
-import { COMPACT_MAX_FONT_SCALE, SPACING } from '@/constants/layout';
+import { COMPACT_MAX_FONT_SCALE, SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { usePalette } from '@/context/ThemeContext';
 
 import { AccessTab } from './access/AccessTab';
@@ -15,23 +15,34 @@ import { InfoTab } from './info/InfoTab';
 import { NowTab } from './now/NowTab';
 import { RangesTab } from './ranges/RangesTab';
 import type { SiteTabName, SiteTabParamList } from './siteTabParams';
-import { useActivityChoice } from './useActivityChoice';
+import type { ActivityChoice } from './useActivityChoice';
+import { useSiteLayout } from './useSiteLayout';
 import { WeatherTab } from './weather/WeatherTab';
 import { WebcamTab } from './webcam/WebcamTab';
 
 interface SiteTabsProps {
   site: Site;
+  choice: ActivityChoice;
   onTabFocus: (name: SiteTabName) => void;
 }
 
 const Tab = createMaterialTopTabNavigator<SiteTabParamList>();
 
-export function SiteTabs({ site, onTabFocus }: SiteTabsProps): ReactElement {
+/** Not inline: the tab bar renders every tab again whenever this function's identity changes. */
+function renderTabLabel({ color, children }: { color: string; children: string }): ReactElement {
+  return (
+    <AppText variant="label" color={color} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+      {children}
+    </AppText>
+  );
+}
+
+export function SiteTabs({ site, choice, onTabFocus }: SiteTabsProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const { width } = useWindowDimensions();
+  const { isCompact } = useSiteLayout();
   const isMotionReduced = useReducedMotion();
-  const choice = useActivityChoice(site);
   const { webcamId } = site;
 
   return (
@@ -41,6 +52,7 @@ export function SiteTabs({ site, onTabFocus }: SiteTabsProps): ReactElement {
       initialLayout={{ width }}
       screenListeners={({ route }) => ({ focus: () => onTabFocus(route.name) })}
       screenOptions={({ route }) => ({
+        title: t(`site.tabs.${route.name}`),
         lazy: true,
         lazyPreloadDistance: 1,
         animationEnabled: !isMotionReduced,
@@ -50,14 +62,10 @@ export function SiteTabs({ site, onTabFocus }: SiteTabsProps): ReactElement {
         tabBarInactiveTintColor: palette.textSecondary,
         tabBarPressColor: palette.separator,
         tabBarStyle: [styles.tabBar, { borderBottomColor: palette.separator }],
-        tabBarContentContainerStyle: styles.tabs,
-        tabBarItemStyle: styles.tab,
+        tabBarContentContainerStyle: isCompact ? styles.compactTabs : styles.tabs,
+        tabBarItemStyle: isCompact ? styles.compactTab : styles.tab,
         tabBarIndicatorStyle: styles.indicator,
-        tabBarLabel: ({ color }) => (
-          <AppText variant="label" color={color} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-            {t(`site.tabs.${route.name}`)}
-          </AppText>
-        ),
+        tabBarLabel: renderTabLabel,
       })}
     >
       <Tab.Screen name="Now">{() => <NowTab site={site} />}</Tab.Screen>
@@ -67,7 +75,7 @@ export function SiteTabs({ site, onTabFocus }: SiteTabsProps): ReactElement {
       <Tab.Screen name="Access">{() => <AccessTab site={site} />}</Tab.Screen>
       <Tab.Screen name="Weather">{() => <WeatherTab siteId={site.id} />}</Tab.Screen>
       {webcamId !== null && (
-        <Tab.Screen name="Webcam">{() => <WebcamTab webcamId={webcamId} />}</Tab.Screen>
+        <Tab.Screen name="Webcam">{() => <WebcamTab site={site} webcamId={webcamId} />}</Tab.Screen>
       )}
     </Tab.Navigator>
   );
@@ -77,5 +85,7 @@ const styles = StyleSheet.create({
   tabBar: { borderBottomWidth: 1, elevation: 0 },
   tab: { width: 'auto', paddingHorizontal: SPACING.md },
   tabs: { paddingHorizontal: SPACING.xs },
+  compactTab: { width: 'auto', minWidth: TOUCH_TARGET_SIZE, paddingHorizontal: SPACING.sm },
+  compactTabs: { paddingHorizontal: SPACING.sm },
   indicator: { height: 3, borderTopLeftRadius: 3, borderTopRightRadius: 3 },
 });

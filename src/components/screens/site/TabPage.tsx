@@ -46,9 +46,9 @@ export function TabPage({ resource, hiddenHeight = 0, children }: TabPageProps):
       contentContainerStyle={[styles.content, { paddingBottom }]}
       refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={refreshPage} />}
     >
-      {fetchedAt !== null && isOffline && (
+      {isOffline && (
         <View style={styles.banner}>
-          <OfflineBanner fetchedAt={fetchedAt} />
+          <OfflineBanner fetchedAt={fetchedAt ?? undefined} />
         </View>
       )}
       {children}

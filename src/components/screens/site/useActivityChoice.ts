@@ -16,7 +16,7 @@ export interface ActivityChoice {
   chooseActivity: (activity: ActivityCode) => void;
 }
 
-/** The activity of a site's charts. It starts as the map's activity, which it never changes. */
+/** The activity of a site's header and charts. It starts as the map's, which it never changes. */
 export function useActivityChoice(site: Site): ActivityChoice {
   const now = useNow();
   const index = useConditionsIndex();

@@ -33,6 +33,14 @@ describe('gaps', () => {
     expect(countSubpaths(path)).toBe(2);
   });
 
+  it('closes the fill on each side of a gap', () => {
+    const { areaPath } = buildGeometry({
+      points: [-24, -23, -12, -11].map((hour) => buildPoint(hour)),
+    });
+
+    expect(areaPath).toMatch(/^M[^M]+V250H0\.0ZM[^M]+V250H175\.0Z$/);
+  });
+
   it('draws a lone reading as a dot', () => {
     const { dots } = buildGeometry({ points: [-12, -1, 0].map((hour) => buildPoint(hour)) });
 

@@ -1,11 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { BASEMAP } from '@/constants/basemap';
 import { buildSite } from '@test/factories';
 import { createFakeLocation, USER_POSITION } from '@test/fakes/fakeLocation';
 import { createFakeRouting, FAKE_ROUTE } from '@test/fakes/fakeRouting';
 import { cacheLaunchData } from '@test/launchData';
 import { advanceTime, pressControl } from '@test/render';
-import { openSiteTab } from '@test/siteScreen';
+import { disconnectNetwork, openSiteTab } from '@test/siteScreen';
 
 const PARKING = { lat: 45.0934, lon: 1.9424 };
 const MAP_POINT = { lat: 45.2, lon: 2.1 };
@@ -37,6 +38,33 @@ it('shows the route’s duration, distance and line', async () => {
 
   expect(screen.getByText(ROUTE_TEXT)).toBeOnTheScreen();
   expect(map.props.route).toEqual(FAKE_ROUTE.coordinates);
+});
+
+it('fits a short route without enlarging the map tiles', async () => {
+  const { map } = await requestRoute({
+    location: createFakeLocation({ status: 'FOUND', position: PARKING }),
+    routing: createFakeRouting({
+      status: 'FOUND',
+      route: { ...FAKE_ROUTE, coordinates: [PARKING] },
+    }),
+  });
+
+  expect(map.viewport.zoom).toBe(BASEMAP.regionMaxZoom);
+});
+
+it('routes from the user’s position on a second attempt', async () => {
+  const { location } = await requestRouteWithoutPosition('TIMED_OUT');
+  location.requestPosition.mockResolvedValue({ status: 'FOUND', position: USER_POSITION });
+
+  await pressControl('button', 'Route from me');
+
+  expect(screen.getByText('By car, from your position')).toBeOnTheScreen();
+});
+
+it('disables a change of start point offline', async () => {
+  await disconnectNetwork(await requestRoute());
+
+  expect(screen.getByRole('button', { name: 'Change start point' })).toBeDisabled();
 });
 
 it('keeps a found route when the map is tapped', async () => {

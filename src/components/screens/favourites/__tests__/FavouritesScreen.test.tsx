@@ -96,6 +96,7 @@ it('shows an addition from another device after a reconnection', async () => {
   cacheLaunchData({ sites: [LAKE] });
   const services = await signInAndSync();
   await openFavourites(services);
+  act(() => services.network.emit(false));
   services.accountApi.server.siteIds = [LAKE.id];
 
   act(() => services.network.emit(true));

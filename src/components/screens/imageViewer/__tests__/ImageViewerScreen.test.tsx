@@ -24,18 +24,48 @@ async function doubleTapPhoto() {
   await advanceTime(1000);
 }
 
+async function dragPhotoDown(translationY: number) {
+  fireGestureHandler(getByGestureTestId(`dismiss ${PHOTO_URLS[0]}`), [{ translationY }]);
+  await advanceTime(1000);
+}
+
 it('counts the page after a swipe', () => {
   fireEvent(getViewerList(), 'changeIndex', { index: 1, prevIndex: 0 });
 
   expect(screen.getByText('2 / 2')).toBeOnTheScreen();
 });
 
-it('suspends swiping only while a photo is zoomed', async () => {
+it('suspends swiping while a photo is zoomed', async () => {
   await doubleTapPhoto();
+
   expect(getViewerList().props.disableGesture).toBe(true);
+});
+
+it('resumes swiping after zooming out', async () => {
+  await doubleTapPhoto();
 
   await doubleTapPhoto();
+
   expect(getViewerList().props.disableGesture).toBe(false);
+});
+
+it('suspends swiping as soon as a second finger touches the photo', async () => {
+  getByGestureTestId(`pinch ${PHOTO_URLS[0]}`).handlers.onTouchesDown({ numberOfTouches: 2 });
+  await advanceTime();
+
+  expect(getViewerList().props.disableGesture).toBe(true);
+});
+
+it('returns to the Info tab after a long drag down', async () => {
+  await dragPhotoDown(160);
+
+  expect(screen.getByRole('tab', { name: 'Info' })).toBeSelected();
+});
+
+it('stays open after a short drag down', async () => {
+  await dragPhotoDown(40);
+
+  expect(screen.getByRole('button', { name: 'Close' })).toBeOnTheScreen();
 });
 
 it('returns to the Info tab on Close', async () => {

@@ -9,6 +9,7 @@ import { PullToRefresh } from '@/components/states/PullToRefresh';
 import { REGION_CENTER } from '@/constants/basemap';
 import { RATING_ICONS } from '@/constants/icons';
 import { SPACING } from '@/constants/layout';
+import { LIST_RENDER_LIMITS } from '@/constants/lists';
 import { usePalette } from '@/context/ThemeContext';
 import { assessSite, isPracticableNow } from '@/domain/assessment';
 import type { Town } from '@/domain/map/gazetteer';
@@ -60,6 +61,7 @@ export function NearbyList({
     <FlatList
       // Another activity starts again from its nearest site.
       key={activity}
+      {...LIST_RENDER_LIMITS}
       data={listedSites}
       keyExtractor={({ site }) => site.id}
       style={[styles.list, { borderColor: palette.separator }]}

@@ -4,7 +4,15 @@ import { TabView } from 'react-native-tab-view';
 
 import { MINUTE_MS } from '@/domain/time';
 import { updateClock } from '@/stores/clockStore';
-import { buildAlert, buildReading, buildSite, buildTimestamp, NOW } from '@test/factories';
+import {
+  buildAlert,
+  buildBand,
+  buildReading,
+  buildSite,
+  buildThreshold,
+  buildTimestamp,
+  NOW,
+} from '@test/factories';
 import {
   createFailingSiteApi,
   createFakeSiteApi,
@@ -30,7 +38,7 @@ function touchChartStart() {
   act(() => getByGestureTestId('history-scrub').handlers.onBegin({ x: 0 }));
 }
 
-function liftFinger() {
+function endChartTouch() {
   act(() => getByGestureTestId('history-scrub').handlers.onFinalize());
 }
 
@@ -78,13 +86,29 @@ it('reads the point under the finger', async () => {
   expect(screen.getByText('Yesterday 10:41 · 23 h ago')).toBeOnTheScreen();
 });
 
-it('locks the tab pager only while a finger is on the chart', async () => {
+it('names the band of the point under the finger', async () => {
+  const bands = [buildBand(), buildBand({ min: 26.8, max: 27, label: 'Standing wave' })];
+  await openHistoryTab({ thresholds: [buildThreshold({ bands })] });
+
+  touchChartStart();
+
+  expect(screen.getByText('Standing wave')).toBeOnTheScreen();
+});
+
+it('locks the tab pager while a finger is on the chart', async () => {
   await openHistoryTab();
 
   touchChartStart();
-  expect(screen.UNSAFE_getByType(TabView).props.swipeEnabled).toBe(false);
 
-  liftFinger();
+  expect(screen.UNSAFE_getByType(TabView).props.swipeEnabled).toBe(false);
+});
+
+it('unlocks the tab pager when the touch ends', async () => {
+  await openHistoryTab();
+  touchChartStart();
+
+  endChartTouch();
+
   expect(screen.UNSAFE_getByType(TabView).props.swipeEnabled).toBe(true);
 });
 

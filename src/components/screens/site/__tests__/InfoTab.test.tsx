@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { HOUR_MS } from '@/domain/time';
 import { launchStores } from '@/stores/launchStores';
-import { buildAlert, buildSite, buildTimestamp } from '@test/factories';
+import { buildAlert, buildSite, buildTimestamp, NOW } from '@test/factories';
 import { createFailingLaunchApi } from '@test/fakes/fakeLaunchApi';
 import { cacheLaunchData } from '@test/launchData';
 import { pressControl } from '@test/render';
@@ -44,6 +45,15 @@ it('leaves out expired alerts and those of other sites', async () => {
 it('does not present alerts that never loaded as an empty list', async () => {
   cacheLaunchData();
   launchStores.alerts.setState({ fetchedAt: null });
+
+  await openSiteTab('Info', { launchApi: createFailingLaunchApi() });
+
+  expect(screen.getByText('Alerts couldn’t be loaded')).toBeOnTheScreen();
+});
+
+it('does not present alerts cached 7 hours ago as an empty list', async () => {
+  cacheLaunchData();
+  launchStores.alerts.setState({ fetchedAt: NOW - 7 * HOUR_MS });
 
   await openSiteTab('Info', { launchApi: createFailingLaunchApi() });
 

@@ -41,6 +41,12 @@ it('tags a reading older than 3 hours, and its rating, as stale', async () => {
   expect(screen.getAllByText('stale')).toHaveLength(2);
 });
 
+it('tells a screen reader that a rating is stale', async () => {
+  await openNowTab({ latestReadings: [buildReading({ observedAt: buildTimestamp(-4) })] });
+
+  expect(getCanoeCard()).toHaveAccessibleName(/Good.*, stale$/);
+});
+
 it.each([
   [1.8, '+1.8 in 1 h'],
   [-0.5, '−0.5 in 1 h'],

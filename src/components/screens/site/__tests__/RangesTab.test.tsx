@@ -61,6 +61,18 @@ it('says that an alert overrides the bands', async () => {
   expect(screen.getByText('Alert in force')).toBeOnTheScreen();
 });
 
+it('highlights the band that decides the rating', async () => {
+  await openRangesTab();
+
+  expect(screen.getByTestId('highlighted-band')).toBeOnTheScreen();
+});
+
+it('highlights no band during a closure', async () => {
+  await openRangesTab({ alerts: [buildAlert({ type: 'CLOSURE' })] });
+
+  expect(screen.queryByTestId('highlighted-band')).toBeNull();
+});
+
 it('says that the bands are no rating while alerts are unchecked', async () => {
   cacheLaunchData();
   launchStores.alerts.setState({ fetchedAt: null });

@@ -62,9 +62,9 @@ it('leaves out forecast days that have passed', async () => {
 });
 
 it('shows the saved weather offline, with its own cache age', async () => {
-  jest.setSystemTime(NOW - 2 * HOUR_MS);
   await weatherCache.reloadEntry(createFakeSiteApi(), 'site-1');
-  jest.setSystemTime(NOW);
+  jest.setSystemTime(NOW + 2 * HOUR_MS);
+  cacheLaunchData({}, NOW + 2 * HOUR_MS);
 
   await openSiteTab('Weather', {
     launchApi: createFailingLaunchApi(),
@@ -72,7 +72,7 @@ it('shows the saved weather offline, with its own cache age', async () => {
   });
 
   expect(screen.getByText('18°')).toBeOnTheScreen();
-  expect(screen.getByText('Offline – data from 07:41')).toBeOnTheScreen();
+  expect(screen.getByText('Offline – data from 09:41')).toBeOnTheScreen();
 });
 
 it('shows a placeholder while loading', async () => {
@@ -82,7 +82,7 @@ it('shows a placeholder while loading', async () => {
 });
 
 it.each([
-  ['FEATURE_DISABLED', /^No weather in this region/],
+  ['FEATURE_DISABLED', /^No forecast for this region/],
   ['UPSTREAM_UNAVAILABLE', /^The weather service isn’t answering/],
 ])('explains the error %s', async (code, expectedText) => {
   await openSiteTab('Weather', { siteApi: createFailingSiteApi(buildApiError(code)) });

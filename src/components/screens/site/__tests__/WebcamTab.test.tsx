@@ -10,6 +10,7 @@ import {
   createStalledSiteApi,
 } from '@test/fakes/fakeSiteApi';
 import { cacheLaunchData } from '@test/launchData';
+import { pressControl } from '@test/render';
 import { buildApiError, buildWebcam } from '@test/siteFactories';
 import { disconnectNetwork, openSiteTab, pullToRefresh } from '@test/siteScreen';
 
@@ -22,6 +23,20 @@ it('shows when the image was captured', async () => {
   await openWebcamTab();
 
   expect(screen.getByText('Captured 09:35 · 6 min ago')).toBeOnTheScreen();
+});
+
+it('keeps the capture time on the full-screen image', async () => {
+  await openWebcamTab();
+
+  await pressControl('button', 'Latest webcam image');
+
+  expect(screen.getByText('Captured today 09:35')).toBeOnTheScreen();
+});
+
+it('shows the latest reading under the image', async () => {
+  await openWebcamTab();
+
+  expect(screen.getByText('12.3 m³/s')).toBeOnTheScreen();
 });
 
 it('tags the image of a frozen camera as old', async () => {

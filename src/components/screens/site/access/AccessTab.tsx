@@ -17,7 +17,7 @@ import { AppText } from '@/components/text/AppText';
 import { IconText } from '@/components/text/IconText';
 import { RADIUS } from '@/constants/layout';
 import { getParkingPosition } from '@/domain/access';
-import { getDistanceMeters } from '@/domain/geography';
+import { getDistanceMeters } from '@/domain/map/geography';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOffline } from '@/hooks/useLaunchData';
 import { useLocationRequest } from '@/hooks/useLocationRequest';
@@ -66,7 +66,7 @@ export function AccessTab({ site }: { site: Site }): ReactElement {
           interactive={false}
           initialTarget={{ positions: [destination], maxZoom: DESTINATION_ZOOM }}
           markers={[destination]}
-          style={styles.map}
+          style={[styles.map, site.accessPlanUrl === null && styles.tallMap]}
         />
         <ExpandBadge edge="top" />
       </Touchable>
@@ -78,9 +78,12 @@ export function AccessTab({ site }: { site: Site }): ReactElement {
         onPress={openRouteFromUser}
       />
       {isOffline && <IconText icon="cloud-off-outline">{t('site.access.routingOffline')}</IconText>}
-      <MapsAppButton site={site} />
+      <MapsAppButton site={site} variant="secondary" />
     </TabPage>
   );
 }
 
-const styles = StyleSheet.create({ map: { height: 140, borderRadius: RADIUS.card } });
+const styles = StyleSheet.create({
+  map: { height: 128, borderRadius: RADIUS.card },
+  tallMap: { height: 200 },
+});

@@ -17,7 +17,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
 
 import { HistoryInspector } from './HistoryInspector';
-import { BandCaveats } from '../BandCaveats';
+import { BandCaveat } from '../BandCaveat';
 import { FigureCard } from '../FigureCard';
 
 interface HistoryFigureProps {
@@ -71,12 +71,11 @@ export function HistoryFigure({
 
   return (
     <>
-      {assessment && <BandCaveats assessment={assessment} />}
+      {assessment && <BandCaveat result={assessment.result} />}
       <HistoryInspector
         series={{ points, measure, bands, startTime, endTime: now }}
         period={period}
         latestPoint={summary.latest}
-        assessment={assessment}
         description={sentences.filter(Boolean).join(' ')}
       />
       <FigureCard
@@ -85,12 +84,10 @@ export function HistoryFigure({
           value: <Quantity value={summary[key].value} measure={measure} />,
         }))}
       />
-      {threshold && threshold.measure !== measure ? (
+      {threshold && threshold.measure !== measure && (
         <IconText icon="information-outline">
           {t(`site.history.otherMeasure.${threshold.measure}`)}
         </IconText>
-      ) : (
-        <IconText icon="gesture-swipe-horizontal">{t('site.history.scrubHint')}</IconText>
       )}
     </>
   );

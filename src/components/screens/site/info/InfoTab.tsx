@@ -9,8 +9,9 @@ import { Skeleton, SkeletonBlock } from '@/components/states/Skeleton';
 import { AppText } from '@/components/text/AppText';
 import { listActiveAlerts, listUpcomingAlerts } from '@/domain/alerts';
 import { listSiteAlerts } from '@/domain/assessment';
+import { areAlertsCurrent } from '@/domain/rating';
 import { useConditionsIndex } from '@/hooks/useConditionsIndex';
-import { useLoadStatus } from '@/hooks/useLaunchData';
+import { useIsOffline } from '@/hooks/useLaunchData';
 import { useNow } from '@/hooks/useNow';
 
 import { PhotoGallery } from './PhotoGallery';
@@ -50,25 +51,26 @@ function AlertSection({ title, alerts }: { title: string; alerts: Alert[] }): Re
   );
 }
 
-/** Alerts that never loaded are not presented as an empty list. */
+/** A missing or outdated list of alerts is never presented as an empty one. */
 function NoAlertsCard(): ReactElement {
   const { t } = useTranslation();
-  const status = useLoadStatus('alerts');
+  const isOffline = useIsOffline();
+  const { alertsConfirmedAt } = useConditionsIndex();
+  const isCurrent = areAlertsCurrent({ alertsConfirmedAt, now: useNow() });
 
-  if (status === 'loading') {
+  if (!isCurrent && !isOffline) {
     return (
       <Skeleton>
         <SkeletonBlock height={96} />
       </Skeleton>
     );
   }
-  const isLoaded = status === 'ready';
   return (
     <Card>
       <IconParagraph
-        icon={isLoaded ? 'bell-outline' : 'cloud-off-outline'}
-        title={t(isLoaded ? 'alerts.emptyAll.title' : 'alerts.loadFailed.title')}
-        body={t(isLoaded ? 'site.info.noAlertsMessage' : 'alerts.loadFailed.message')}
+        icon={isCurrent ? 'bell-outline' : 'cloud-off-outline'}
+        title={t(isCurrent ? 'alerts.emptyAll.title' : 'alerts.loadFailed.title')}
+        body={t(isCurrent ? 'site.info.noAlertsMessage' : 'alerts.loadFailed.message')}
       />
     </Card>
   );

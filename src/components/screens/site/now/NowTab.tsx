@@ -19,7 +19,7 @@ import { useNow } from '@/hooks/useNow';
 
 import { ActivityCard } from './ActivityCard';
 import { AlertLink } from './AlertLink';
-import { LatestReadings } from './LatestReadings';
+import { LatestReadings } from '../LatestReadings';
 import { Notice } from '../Notice';
 import type { SiteTabNavigation } from '../siteTabParams';
 import { TabPage } from '../TabPage';

@@ -1,24 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Reading, Threshold } from '@/api/types';
 import { RangesChart } from '@/components/charts/RangesChart';
 import { EmptyState } from '@/components/states/EmptyState';
-import { IconText } from '@/components/text/IconText';
+import { AppText } from '@/components/text/AppText';
 import type { SiteAssessment } from '@/domain/assessment';
 import { isReadingExpired, isReadingStale } from '@/domain/readings';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
 
 import { ActivityChips } from '../ActivityChips';
-import { ActivityHeading } from '../ActivityHeading';
-import { BandCaveats } from '../BandCaveats';
+import { BandCaveat } from '../BandCaveat';
 import { TabPage } from '../TabPage';
 import type { ActivityChoice } from '../useActivityChoice';
 import { useSiteLayout } from '../useSiteLayout';
 
-const CHART_HEIGHT_RATIO = 0.45;
+const CHART_HEIGHT_RATIO = 0.46;
 
 export function RangesTab({ choice }: { choice: ActivityChoice }): ReactElement {
   const { t } = useTranslation();
@@ -48,9 +47,9 @@ interface ActivityRangesProps {
 function ActivityRanges({ assessment, threshold }: ActivityRangesProps): ReactElement {
   const { t } = useTranslation();
   const { formatAge, formatLimitMargin, formatQuantity } = useFormatters();
-  const { contentWidth, windowHeight } = useSiteLayout();
+  const { isCompact, windowHeight } = useSiteLayout();
   const now = useNow();
-  const { reading } = assessment;
+  const { reading, result } = assessment;
   // An expired reading gets no marker and no margin: it supports no verdict.
   const ratedReading = reading && !isReadingExpired(reading, now) ? reading : null;
 
@@ -58,6 +57,7 @@ function ActivityRanges({ assessment, threshold }: ActivityRangesProps): ReactEl
     return { value: formatQuantity(value, measure), age: formatAge(Date.parse(observedAt), now) };
   }
 
+  const margin = ratedReading && formatLimitMargin(threshold, ratedReading.value);
   const marker = ratedReading && {
     value: ratedReading.value,
     label: t(
@@ -68,28 +68,23 @@ function ActivityRanges({ assessment, threshold }: ActivityRangesProps): ReactEl
 
   return (
     <>
-      <ActivityHeading
-        assessment={assessment}
-        detail={ratedReading && formatLimitMargin(threshold, ratedReading.value)}
-      />
-      <BandCaveats assessment={assessment} />
+      <BandCaveat result={result} />
+      <View accessible>
+        <AppText variant={isCompact ? 'bodyStrong' : 'subheading'}>
+          {margin ?? t('site.ranges.chartLabel')}
+        </AppText>
+        {reading && (
+          <AppText variant="caption" secondary>
+            {t('site.ranges.lastReading', describeReading(reading))}
+          </AppText>
+        )}
+      </View>
       <RangesChart
         threshold={threshold}
         marker={marker}
-        width={contentWidth}
+        highlightedBand={result.reason === 'BAND' ? result.band : null}
         preferredHeight={windowHeight * CHART_HEIGHT_RATIO}
       />
-      {reading && (
-        <View style={styles.readingAge}>
-          <IconText icon="clock-outline">
-            {t('site.ranges.lastReading', describeReading(reading))}
-          </IconText>
-        </View>
-      )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  readingAge: { alignItems: 'center' },
-});

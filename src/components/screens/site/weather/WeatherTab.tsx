@@ -49,9 +49,8 @@ function WeatherContent({ data, error, reloadData }: SiteResource<WeatherSnapsho
   }
   return (
     <Skeleton style={styles.placeholder}>
-      <SkeletonBlock height={18} width="60%" />
-      <SkeletonBlock height={76} width="50%" />
-      <SkeletonBlock height={66} />
+      <SkeletonBlock height={194} />
+      <SkeletonBlock height={24} width="35%" />
       <SkeletonBlock height={190} />
     </Skeleton>
   );

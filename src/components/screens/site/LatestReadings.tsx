@@ -9,6 +9,7 @@ import { AppText } from '@/components/text/AppText';
 import { IconText } from '@/components/text/IconText';
 import { TREND_ICONS } from '@/constants/icons';
 import { SPACING } from '@/constants/layout';
+import { isReadingExpired } from '@/domain/readings';
 import { getTrend, type Trend } from '@/domain/trend';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLaunchItems } from '@/hooks/useLaunchData';
@@ -50,7 +51,12 @@ function ReadingColumn({ reading }: { reading: LatestReading }): ReactElement {
         <AppText variant="captionStrong">{t(`conditions.measure.${reading.measure}`)}</AppText>
         {gauge && ` · ${t(`conditions.source.${gauge.source}`)}`}
       </AppText>
-      <Quantity variant="figure" value={reading.value} measure={reading.measure} />
+      <Quantity
+        variant="figure"
+        value={reading.value}
+        measure={reading.measure}
+        secondary={isReadingExpired(reading, now)}
+      />
       <StaleTag reading={reading} />
       {trend && <IconText icon={TREND_ICONS[trend.direction]}>{formatTrend(trend)}</IconText>}
       <IconText icon="clock-outline">
