@@ -6,9 +6,11 @@ import { buildAlert, buildSite } from '../factories';
 test('alerts loaded, filtered and offline', async ({ page, t, captureScreen }) => {
   await openApp(page);
   await openTab(page, t('alerts.title'));
-  await page.getByText(t('alerts.upcoming')).waitFor();
+  await page.getByText(t('alerts.type.CLOSURE'), { exact: true }).hover();
   await captureScreen('alerts-loaded');
 
+  // The list mounts a row only when it nears the viewport.
+  while (!(await page.getByText(t('alerts.upcoming')).isVisible())) await page.mouse.wheel(0, 200);
   await scrollToText(page, t('alerts.upcoming'));
   await captureScreen('alerts-upcoming');
 

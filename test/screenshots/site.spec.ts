@@ -51,7 +51,7 @@ const test = base.extend({
 
 test.slow();
 
-function pressButton(page: Page, name: string) {
+function pressFirstButton(page: Page, name: string) {
   return page.getByRole('button', { name }).first().click();
 }
 
@@ -67,7 +67,7 @@ test('site river, then offline', async ({ page, t, showSite, captureTabs }) => {
   await captureTabs('site-river', [...TABS, 'Webcam']);
 
   await relaunchOffline(page);
-  await pressButton(page, t('common.dismissMessage'));
+  await pressFirstButton(page, t('common.dismissMessage'));
   await showSite('Argentat');
   await captureTabs('site-offline', [...TABS, 'Webcam']);
 });
@@ -95,9 +95,9 @@ test('site hazards', async ({ showSite, captureTabs }) => {
 
 test('site interactions', async ({ page, t, showSite, openSiteTab, captureScreen }) => {
   await showSite('Argentat');
-  await pressButton(page, t('conditions.activity.CANOE_KAYAK'));
+  await pressFirstButton(page, t('conditions.activity.CANOE_KAYAK'));
   await captureScreen('rating-guide');
-  await pressButton(page, t('common.back'));
+  await pressFirstButton(page, t('common.back'));
 
   await openSiteTab('History');
   await page.getByRole('radio', { name: t('site.history.period.30d') }).click();
@@ -110,7 +110,7 @@ test('site interactions', async ({ page, t, showSite, openSiteTab, captureScreen
   await page.mouse.up();
 
   await openSiteTab('Info');
-  await pressButton(page, t('site.info.photo', { number: 1, total: 4 }));
+  await pressFirstButton(page, t('site.info.photo', { number: 1, total: 4 }));
   await captureScreen('image-viewer');
   await page.mouse.dblclick(160, 300, { delay: 40 });
   await captureScreen('image-viewer-zoomed');
@@ -119,19 +119,19 @@ test('site interactions', async ({ page, t, showSite, openSiteTab, captureScreen
 test('site directions', async ({ page, t, showSite, openSiteTab, captureScreen }) => {
   await showSite('Argentat');
   await openSiteTab('Access');
-  await pressButton(page, t('site.access.routeFromMe'));
+  await pressFirstButton(page, t('site.access.routeFromMe'));
   await page.getByText(t('directions.chooseStartTitle')).waitFor();
   await captureScreen('directions-location-denied');
 
-  await pressButton(page, t('directions.searchStart'));
+  await pressFirstButton(page, t('directions.searchStart'));
   await page.getByRole('searchbox').fill('Tulle');
   await captureScreen('directions-search');
-  await pressButton(page, 'Tulle');
+  await pressFirstButton(page, 'Tulle');
   await page.getByText(t('directions.credit')).waitFor();
   await captureScreen('directions-route');
 
   await failRequests(page, '/route', 404, 'NO_ROUTE');
-  await pressButton(page, t('directions.changeStart'));
+  await pressFirstButton(page, t('directions.changeStart'));
   await page.mouse.click(280, 150);
   await captureScreen('directions-no-route');
 
@@ -140,7 +140,7 @@ test('site directions', async ({ page, t, showSite, openSiteTab, captureScreen }
   await captureScreen('directions-unavailable');
 
   await stallApi(page, '/route');
-  await pressButton(page, t('common.retry'));
+  await pressFirstButton(page, t('common.retry'));
   await captureScreen('directions-loading');
 });
 

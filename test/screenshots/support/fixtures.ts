@@ -57,7 +57,10 @@ export const test = base.extend({
     if (fontScale !== 1) await reportFontScale(page, fontScale);
 
     await provide(async (name: string, { fullPage = false } = {}) => {
-      if (fontScale !== 1) await page.evaluate(scaleTexts, fontScale);
+      if (fontScale !== 1) {
+        await page.waitForTimeout(TRANSITION_TIMEOUT_MS);
+        await page.evaluate(scaleTexts, fontScale);
+      }
       await page.waitForFunction(areMapsDrawn);
       await page.waitForTimeout(TRANSITION_TIMEOUT_MS);
       await page.screenshot({

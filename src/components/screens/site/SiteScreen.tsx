@@ -5,6 +5,7 @@ import type { Site } from '@/api/types';
 import { FavouriteButton } from '@/components/buttons/FavouriteButton';
 import { SiteImage } from '@/components/previews/SiteImage';
 import { useServices } from '@/context/ServicesContext';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useIsOffline } from '@/hooks/useLaunchData';
 import { prefetchSites } from '@/sync/prefetchSites';
 
@@ -19,6 +20,8 @@ export function SiteScreen({ site }: { site: Site }): ReactElement {
   const isOffline = useIsOffline();
   const choice = useActivityChoice(site);
   const [isNowTabFocused, setIsNowTabFocused] = useState(true);
+  // In a compact layout, the ratings of the Now tab can lie below the screen's edge.
+  const showsVerdict = useIsCompactLayout() || !isNowTabFocused;
 
   // An opened site works offline afterwards, including the tabs that were never shown.
   useEffect(() => {
@@ -36,7 +39,7 @@ export function SiteScreen({ site }: { site: Site }): ReactElement {
         </>
       }
     >
-      <SiteHeader site={site} assessment={choice.assessment} showsVerdict={!isNowTabFocused} />
+      <SiteHeader site={site} assessment={choice.assessment} showsVerdict={showsVerdict} />
       <SiteTabs
         site={site}
         choice={choice}

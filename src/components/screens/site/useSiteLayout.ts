@@ -1,9 +1,9 @@
 import { useWindowDimensions } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
 interface SiteLayout {
-  /** True on a short screen or with large text, where the header shrinks for the content. */
   isCompact: boolean;
   /** How much taller the banner is on the Now tab. */
   bannerExpansion: number;
@@ -12,13 +12,11 @@ interface SiteLayout {
   windowHeight: number;
 }
 
-/** In points at the default text size. */
-const MIN_REGULAR_HEIGHT = 640;
 const BANNER_EXPANSION_RATIO = 0.1;
 
 export function useSiteLayout(): SiteLayout {
-  const { width, height, fontScale } = useWindowDimensions();
-  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
+  const { width, height } = useWindowDimensions();
+  const isCompact = useIsCompactLayout();
   return {
     isCompact,
     bannerExpansion: isCompact ? 0 : Math.round(height * BANNER_EXPANSION_RATIO),

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { buildAlert, buildReading, buildSite, buildTimestamp } from '@test/factories';
 import { cacheLaunchData } from '@test/launchData';
@@ -26,6 +27,20 @@ it('leaves the verdict to the cards of the Now tab', async () => {
   await openSiteScreen();
 
   expect(queryVerdict()).toBeNull();
+});
+
+describe('on a short screen', () => {
+  const defaultWindow = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({ window: { ...defaultWindow, height: 568 } }));
+  afterAll(() => Dimensions.set({ window: defaultWindow }));
+
+  it('shows the verdict on the Now tab too', async () => {
+    cacheLaunchData();
+
+    await openSiteScreen();
+
+    expect(queryVerdict()).toHaveAccessibleName('Canoe-kayak, Good');
+  });
 });
 
 it.each([

@@ -12,6 +12,7 @@ import { usePalette } from '@/context/ThemeContext';
 import type { HistoryPoint } from '@/domain/history';
 import { findBand } from '@/domain/rating';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useNow } from '@/hooks/useNow';
 import { capitaliseFirstLetter } from '@/utils/capitaliseFirstLetter';
 
@@ -29,13 +30,14 @@ export function HistoryReadout({
 }: HistoryReadoutProps): ReactElement {
   const { formatAge, formatDayAndTime } = useFormatters();
   const now = useNow();
+  const hasLargeText = useHasLargeText();
   const timestamp = capitaliseFirstLetter(formatDayAndTime(point.time, now));
 
   return (
     <View accessible>
       <View style={styles.row}>
         <Quantity variant="figure" value={point.value} measure={measure} />
-        {!isScrubbing && <ScrubHint />}
+        {!isScrubbing && !hasLargeText && <ScrubHint />}
         {isScrubbing && bands.length > 0 && <BandLegend band={findBand(bands, point.value)} />}
       </View>
       <ChartText variant="caption">{`${timestamp} · ${formatAge(point.time, now)}`}</ChartText>
