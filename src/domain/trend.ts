@@ -18,8 +18,8 @@ const EPSILON = 1e-9;
 
 /** Returns null for a stale reading, or one with no earlier reading to compare with. */
 export function getTrend(reading: LatestReading, now: number): Trend | null {
-  const hourlyChange = getCurrentHourlyChange(reading, now);
-  if (hourlyChange === null) return null;
+  const { hourlyChange } = reading;
+  if (hourlyChange === null || isReadingStale(reading, now)) return null;
   if (roundsToZero(hourlyChange, DISPLAY_DECIMALS[reading.measure])) {
     return { direction: 'STEADY', hourlyChange };
   }
@@ -27,16 +27,12 @@ export function getTrend(reading: LatestReading, now: number): Trend | null {
 }
 
 export function isRisingFast(reading: LatestReading, now: number): boolean {
-  const hourlyChange = getCurrentHourlyChange(reading, now);
+  const { hourlyChange } = reading;
   if (hourlyChange === null) return false;
   const previousValue = reading.value - hourlyChange;
   const minimumGain =
     reading.measure === 'LEVEL'
       ? FAST_LEVEL_GAIN_M
       : Math.max(FAST_FLOW_GAIN_M3S, previousValue * FAST_FLOW_GAIN_RATIO);
-  return hourlyChange >= minimumGain - EPSILON;
-}
-
-function getCurrentHourlyChange(reading: LatestReading, now: number): number | null {
-  return isReadingStale(reading, now) ? null : reading.hourlyChange;
+  return hourlyChange >= minimumGain - EPSILON && !isReadingStale(reading, now);
 }
