@@ -6,7 +6,7 @@ import { SPACING } from '@/constants/layout';
 import { findNearestPoint, type HistoryPeriod, type HistoryPoint } from '@/domain/history';
 import { useFormatters } from '@/hooks/useFormatters';
 
-import { ChartText, estimateTextWidth, useChartFontScale } from './ChartText';
+import { estimateTextWidth, useChartFontScale } from './ChartText';
 import {
   buildHistoryGeometry,
   computeSeriesDomain,
