@@ -35,4 +35,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 60_000,
+  // A worker's heap grows with each test file, and a large one exceeds Jest's 500 ms exit timeout.
+  workerIdleMemoryLimit: '400MB',
+};
