@@ -39,8 +39,9 @@ export function buildConditionsIndex(
     }
   }
   return {
-    thresholdsBySiteId: group(thresholds, ({ siteId }) => siteId),
-    readingsByGaugeId: group(latestReadings, ({ gaugeId }) => gaugeId),
+    // `group` returns an InternMap, whose `get` costs two look-ups.
+    thresholdsBySiteId: new Map(group(thresholds, ({ siteId }) => siteId)),
+    readingsByGaugeId: new Map(group(latestReadings, ({ gaugeId }) => gaugeId)),
     alertsBySiteId,
     alertsConfirmedAt,
   };
@@ -69,7 +70,8 @@ export function assessSite(
   const threshold =
     index.thresholdsBySiteId.get(site.id)?.find((item) => item.activity === activity) ?? null;
   const readings = listSiteReadings(site, index);
-  const reading = threshold ? findReading(site, threshold.measure, index) : (readings[0] ?? null);
+  const measure = threshold?.measure ?? readings[0]?.measure;
+  const reading = readings.find((item) => item.measure === measure) ?? null;
   const alerts = listSiteAlerts(site, index);
   const { alertsConfirmedAt } = index;
 
