@@ -26,6 +26,7 @@ LOCK_GAUGES = """
     FROM (SELECT DISTINCT hashtext(gauge_id) AS lock_key FROM incoming_readings ORDER BY 1) AS keys
 """
 # A subquery always uses the primary key, whereas a join may be planned as a scan of all readings.
+# In primary key order, consecutive look-ups and inserts share their index pages.
 WITH_STORED_VALUES = """
     WITH compared AS MATERIALIZED (
         SELECT incoming.*, (
@@ -35,6 +36,7 @@ WITH_STORED_VALUES = """
               AND observed_at = incoming.observed_at
         ) AS stored_value
         FROM incoming_readings AS incoming
+        ORDER BY gauge_id, measure, observed_at
     )
 """
 SELECT_COUNTS = """
