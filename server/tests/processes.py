@@ -20,6 +20,8 @@ from tests.settings import REQUIRED_SETTINGS
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
 STARTUP_TIMEOUT_SECONDS = 90
+# About a minute, with httpx's exponential backoff.
+CONNECT_RETRY_COUNT = 8
 
 
 @dataclass(frozen=True)
@@ -39,22 +41,27 @@ def build_environment(**overrides: str) -> dict[str, str]:
     return inherited | {name.upper(): value for name, value in settings.items()}
 
 
+def _find_free_port() -> int:
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        return int(listener.getsockname()[1])
+
+
+def _wait_for_server(url: str) -> None:
+    transport = httpx.HTTPTransport(retries=CONNECT_RETRY_COUNT)
+    with httpx.Client(transport=transport, trust_env=False) as client:
+        client.get(f"{url}/health", timeout=STARTUP_TIMEOUT_SECONDS)
+
+
 @contextmanager
 def run_gunicorn(environment: dict[str, str], *arguments: str) -> Iterator[RunningServer]:
     """Run the API with its production configuration, unless `arguments` name another."""
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        url = f"http://127.0.0.1:{listener.getsockname()[1]}"
-        options = ["--bind", f"fd://{listener.fileno()}", "--log-level", "warning"]
-        process = subprocess.Popen(
-            [sys.executable, "-m", "gunicorn", *options, *arguments],
-            cwd=SERVER_DIRECTORY,
-            env=environment,
-            pass_fds=[listener.fileno()],
-        )
-    with process:
+    address = f"127.0.0.1:{_find_free_port()}"
+    url = f"http://{address}"
+    options = ["--bind", address, "--reuse-port", "--log-level", "warning"]
+    command = [sys.executable, "-m", "gunicorn", *options, *arguments]
+    with subprocess.Popen(command, cwd=SERVER_DIRECTORY, env=environment) as process:
         try:
-            # The socket is already listening, so this request waits for the first worker.
-            httpx.get(f"{url}/health", timeout=STARTUP_TIMEOUT_SECONDS, trust_env=False)
+            _wait_for_server(url)
             yield RunningServer(url, process.pid)
         finally:
             process.terminate()
