@@ -1,3 +1,4 @@
+import { memoizeOne } from 'memoize-one';
 import { useMemo } from 'react';
 
 import type { Site } from '@/api/types';
@@ -19,18 +20,18 @@ interface MapFeatures {
 
 const HALF_LEVEL = 0.5;
 
+// Each index is built when a zoom first needs it, so that one render never builds both.
+const getWholeLevelIndex = memoizeOne(buildClusterIndex);
+const getHalfLevelIndex = memoizeOne(buildClusterIndex);
+
 /** A cluster hides its ratings, so a second index splits clusters halfway between zoom levels. */
 export function useMapFeatures(sites: readonly Site[], viewport: Viewport | null): MapFeatures {
   const { minZoom, maxZoom } = CAMERA_LIMITS;
-  const wholeLevelIndex = useMemo(() => buildClusterIndex(sites, maxZoom), [sites, maxZoom]);
-  const halfLevelIndex = useMemo(
-    () => buildClusterIndex(sites, maxZoom, HALF_LEVEL),
-    [sites, maxZoom],
-  );
-
   const zoom = viewport?.zoom ?? minZoom;
   const isPastHalfLevel = getClusterLevel(zoom - HALF_LEVEL) === getClusterLevel(zoom);
-  const index = isPastHalfLevel ? halfLevelIndex : wholeLevelIndex;
+  const index = isPastHalfLevel
+    ? getHalfLevelIndex(sites, maxZoom, HALF_LEVEL)
+    : getWholeLevelIndex(sites, maxZoom);
   const features = useMemo(
     () => (viewport ? listMapFeatures(index, viewport) : []),
     [index, viewport],
