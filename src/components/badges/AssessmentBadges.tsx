@@ -4,20 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/layout';
 import type { SiteAssessment } from '@/domain/assessment';
 
+import { Pill } from './Pill';
 import { RatingChip } from './RatingChip';
-import { StaleTag } from './StaleTag';
-import { WarningBadge } from './WarningBadge';
+import { useRatingQualifiers } from './useRatingQualifiers';
 
 /** The rating with everything that qualifies it. Cards and rows never show the rating alone. */
 export function AssessmentBadges({ assessment }: { assessment: SiteAssessment }): ReactElement {
-  const { result, warnings, reading } = assessment;
+  const qualifiers = useRatingQualifiers(assessment);
   return (
     <View style={styles.row}>
-      <RatingChip result={result} />
-      {warnings.map((warning) => (
-        <WarningBadge key={warning.kind} warning={warning} />
+      <RatingChip result={assessment.result} />
+      {qualifiers.map((qualifier) => (
+        <Pill key={qualifier.label} {...qualifier} />
       ))}
-      {reading && result.reason !== 'NO_RECENT_DATA' && <StaleTag reading={reading} />}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AssessmentBadges } from '@/components/badges/AssessmentBadges';
+import { useRatingQualifiers } from '@/components/badges/useRatingQualifiers';
 import { Icon } from '@/components/icons/Icon';
 import { AppText } from '@/components/text/AppText';
 import { ACTIVITY_ICONS } from '@/constants/icons';
@@ -11,7 +12,6 @@ import { usePalette } from '@/context/ThemeContext';
 import type { SiteAssessment } from '@/domain/assessment';
 import { useFormatters } from '@/hooks/useFormatters';
 
-import { useRatingQualifiers } from './useRatingQualifiers';
 import { useSiteLayout } from './useSiteLayout';
 
 /** An activity's rating and warnings in one row. */

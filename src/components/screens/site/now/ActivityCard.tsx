@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ActivityCode, Site } from '@/api/types';
 import { IconBadge } from '@/components/badges/IconBadge';
 import { RatingChip } from '@/components/badges/RatingChip';
+import { useRatingQualifiers, type RatingQualifier } from '@/components/badges/useRatingQualifiers';
 import { Touchable } from '@/components/buttons/Touchable';
 import { BandBar } from '@/components/charts/BandBar';
 import { Icon } from '@/components/icons/Icon';
@@ -17,7 +18,6 @@ import { usePalette } from '@/context/ThemeContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSiteAssessment } from '@/hooks/useSiteAssessment';
 
-import { useRatingQualifiers, type RatingQualifier } from '../useRatingQualifiers';
 import { useSiteLayout } from '../useSiteLayout';
 
 interface ActivityCardProps {
@@ -97,11 +97,11 @@ export function ActivityCard({ site, activity }: ActivityCardProps): ReactElemen
   );
 }
 
-function QualifierText({ icon, label, color }: RatingQualifier): ReactElement {
+function QualifierText({ icon, label, tone }: RatingQualifier): ReactElement {
   return (
     <View style={styles.qualifier}>
-      <Icon inline name={icon} size={14} color={color} />
-      <AppText variant="captionStrong" color={color} style={styles.qualifierLabel}>
+      <Icon inline name={icon} size={14} color={tone.text} />
+      <AppText variant="captionStrong" color={tone.text} style={styles.qualifierLabel}>
         {label}
       </AppText>
     </View>

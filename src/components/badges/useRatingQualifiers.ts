@@ -1,17 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
-import { getWarningIcon } from '@/components/badges/WarningBadge';
-import type { IconName } from '@/constants/icons';
+import type { Tone } from '@/constants/colors/palette';
+import { ALERT_ICONS, type IconName } from '@/constants/icons';
 import { usePalette } from '@/context/ThemeContext';
 import type { SiteAssessment } from '@/domain/assessment';
 import { isReadingStale } from '@/domain/readings';
+import type { Warning } from '@/domain/warnings';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
 
 export interface RatingQualifier {
   icon: IconName;
   label: string;
-  color: string;
+  tone: Tone;
 }
 
 /** Returns what must accompany a rating: its warnings, then the staleness of its reading. */
@@ -28,14 +29,19 @@ export function useRatingQualifiers({
   const qualifiers = warnings.map((warning) => ({
     icon: getWarningIcon(warning),
     label: formatWarning(warning, now),
-    color: CAUTION.text,
+    tone: CAUTION,
   }));
   if (reading && result.reason !== 'NO_RECENT_DATA' && isReadingStale(reading, now)) {
     qualifiers.push({
       icon: 'clock-alert-outline',
       label: t('conditions.stale'),
-      color: UNKNOWN.text,
+      tone: UNKNOWN,
     });
   }
   return qualifiers;
+}
+
+function getWarningIcon(warning: Warning): IconName {
+  if (warning.kind === 'RISING_FAST') return 'chevron-double-up';
+  return ALERT_ICONS[warning.kind === 'POLLUTION' ? 'POLLUTION' : warning.alert.type];
 }
