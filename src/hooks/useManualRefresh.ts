@@ -8,14 +8,14 @@ interface ManualRefresh {
   refreshData: () => Promise<void>;
 }
 
-/** Backs a pull-to-refresh control or a retry button for the launch data. */
-export function useManualRefresh(): ManualRefresh {
+/** Backs a pull-to-refresh control or a retry button for the launch data and `reloadOtherData`. */
+export function useManualRefresh(reloadOtherData?: () => Promise<void>): ManualRefresh {
   const { launchApi } = useServices();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshData(): Promise<void> {
     setIsRefreshing(true);
-    await retryLaunchData(launchApi);
+    await Promise.all([retryLaunchData(launchApi), reloadOtherData?.()]);
     setIsRefreshing(false);
   }
 

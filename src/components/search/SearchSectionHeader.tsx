@@ -3,16 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DataAge } from '@/components/states/DataAge';
-import { AppText } from '@/components/text/AppText';
+import { SectionHeading } from '@/components/text/SectionHeading';
 import { SPACING } from '@/constants/layout';
 
 export function SearchSectionHeader({ section }: { section: 'sites' | 'towns' }): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.header}>
-      <AppText variant="subheading" role="heading">
-        {t(`search.${section}`)}
-      </AppText>
+      <SectionHeading>{t(`search.${section}`)}</SectionHeading>
       {section === 'sites' && <DataAge />}
     </View>
   );

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/text/AppText';
+import { SectionHeading } from '@/components/text/SectionHeading';
 import { SPACING } from '@/constants/layout';
 
 export function SettingsSection({
@@ -10,9 +10,7 @@ export function SettingsSection({
 }: PropsWithChildren<{ title: string }>): ReactElement {
   return (
     <View style={styles.section}>
-      <AppText variant="subheading" role="heading">
-        {title}
-      </AppText>
+      <SectionHeading>{title}</SectionHeading>
       {children}
     </View>
   );

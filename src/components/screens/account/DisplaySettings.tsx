@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import { ChipGroup } from '@/components/buttons/ChipGroup';
 import { ChoiceChip } from '@/components/buttons/ChoiceChip';
 import { SettingsSection } from '@/components/settings/SettingsSection';
-import { SPACING } from '@/constants/layout';
 import { updateSettings, useSettingsStore } from '@/stores/settingsStore';
 
 const THEMES = [
@@ -20,7 +19,7 @@ export function DisplaySettings(): ReactElement {
   return (
     <>
       <SettingsSection title={t('account.theme.title')}>
-        <View role="radiogroup" aria-label={t('account.theme.title')} style={styles.chips}>
+        <ChipGroup label={t('account.theme.title')}>
           {THEMES.map(({ theme, icon }) => (
             <ChoiceChip
               key={theme}
@@ -30,10 +29,10 @@ export function DisplaySettings(): ReactElement {
               onPress={() => updateSettings({ theme })}
             />
           ))}
-        </View>
+        </ChipGroup>
       </SettingsSection>
       <SettingsSection title={t('account.language.title')}>
-        <View role="radiogroup" aria-label={t('account.language.title')} style={styles.chips}>
+        <ChipGroup label={t('account.language.title')}>
           {LANGUAGES.map((language) => (
             <ChoiceChip
               key={language}
@@ -42,18 +41,8 @@ export function DisplaySettings(): ReactElement {
               onPress={() => updateSettings({ language })}
             />
           ))}
-        </View>
+        </ChipGroup>
       </SettingsSection>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // A chip's touch target is taller than the chip.
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: SPACING.sm,
-    marginVertical: -SPACING.xs,
-  },
-});

@@ -8,6 +8,7 @@ import { Card } from '@/components/layout/Card';
 import { IconParagraph } from '@/components/layout/IconParagraph';
 import { Screen } from '@/components/layout/Screen';
 import { AppText } from '@/components/text/AppText';
+import { SectionHeading } from '@/components/text/SectionHeading';
 import { RATING_ICONS } from '@/constants/icons';
 import { SPACING } from '@/constants/layout';
 import { usePalette } from '@/context/ThemeContext';
@@ -42,9 +43,7 @@ export function RatingGuideScreen(): ReactElement {
             />
           ))}
         </Card>
-        <AppText variant="subheading" role="heading">
-          {t('ratingGuide.modifiersTitle')}
-        </AppText>
+        <SectionHeading>{t('ratingGuide.modifiersTitle')}</SectionHeading>
         {MODIFIERS.map(({ key, icon }) => (
           <IconParagraph
             key={key}

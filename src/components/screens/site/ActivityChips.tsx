@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import { ChipGroup } from '@/components/buttons/ChipGroup';
 import { ChoiceChip } from '@/components/buttons/ChoiceChip';
 import { ACTIVITY_ICONS } from '@/constants/icons';
-import { SPACING } from '@/constants/layout';
 
 import type { ActivityChoice } from './useActivityChoice';
 import { useSiteLayout } from './useSiteLayout';
@@ -15,7 +14,7 @@ export function ActivityChips({ choice }: { choice: ActivityChoice }): ReactElem
   const { isCompact } = useSiteLayout();
   if (choice.activities.length < 2) return null;
   return (
-    <View role="radiogroup" aria-label={t('conditions.activitySelector')} style={styles.chips}>
+    <ChipGroup label={t('conditions.activitySelector')}>
       {choice.activities.map((activity) => (
         <ChoiceChip
           key={activity}
@@ -25,15 +24,6 @@ export function ActivityChips({ choice }: { choice: ActivityChoice }): ReactElem
           onPress={() => choice.chooseActivity(activity)}
         />
       ))}
-    </View>
+    </ChipGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: SPACING.sm,
-    marginVertical: -SPACING.xs,
-  },
-});

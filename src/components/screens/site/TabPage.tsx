@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,12 +7,11 @@ import { PullToRefresh } from '@/components/states/PullToRefresh';
 import { AppText } from '@/components/text/AppText';
 import { OfflineBanner } from '@/components/toast/OfflineBanner';
 import { SPACING } from '@/constants/layout';
-import { useServices } from '@/context/ServicesContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOffline, useLastSyncAt } from '@/hooks/useLaunchData';
+import { useManualRefresh } from '@/hooks/useManualRefresh';
 import { useNow } from '@/hooks/useNow';
 import type { SiteResource } from '@/hooks/useSiteResource';
-import { retryLaunchData } from '@/sync/refreshLaunchData';
 
 interface TabPageProps extends PropsWithChildren {
   /** The tab's own data. Without it, the tab shows only launch data. */
@@ -25,26 +24,19 @@ interface TabPageProps extends PropsWithChildren {
 export function TabPage({ resource, hiddenHeight = 0, children }: TabPageProps): ReactElement {
   const { t } = useTranslation();
   const { formatTimestamp } = useFormatters();
-  const { launchApi } = useServices();
   const insets = useSafeAreaInsets();
   const now = useNow();
   const isOffline = useIsOffline();
   const lastSyncAt = useLastSyncAt();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { isRefreshing, refreshData } = useManualRefresh(resource?.reloadData);
   const fetchedAt = resource ? resource.fetchedAt : lastSyncAt;
   const paddingBottom = hiddenHeight + insets.bottom + SPACING.lg;
-
-  async function refreshPage(): Promise<void> {
-    setIsRefreshing(true);
-    await Promise.all([retryLaunchData(launchApi), resource?.reloadData?.()]);
-    setIsRefreshing(false);
-  }
 
   return (
     <ScrollView
       tabIndex={0}
       contentContainerStyle={[styles.content, { paddingBottom }]}
-      refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={refreshPage} />}
+      refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={refreshData} />}
     >
       {isOffline && (
         <View style={styles.banner}>

@@ -7,8 +7,7 @@ import { ExpandableImage } from '@/components/images/ExpandableImage';
 import { Card } from '@/components/layout/Card';
 import { IconParagraph } from '@/components/layout/IconParagraph';
 import { IconText } from '@/components/text/IconText';
-
-import { SectionHeading } from '../SectionHeading';
+import { SectionHeading } from '@/components/text/SectionHeading';
 
 export function AccessPlan({ url }: { url: string | null }): ReactElement {
   const { t } = useTranslation();

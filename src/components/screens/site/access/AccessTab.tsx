@@ -15,6 +15,7 @@ import {
 } from '@/components/screens/directions/useDestinationMarker';
 import { AppText } from '@/components/text/AppText';
 import { IconText } from '@/components/text/IconText';
+import { SectionHeading } from '@/components/text/SectionHeading';
 import { RADIUS } from '@/constants/layout';
 import { getParkingPosition } from '@/domain/access';
 import { getDistanceMeters } from '@/domain/map/geography';
@@ -23,7 +24,6 @@ import { useIsOffline } from '@/hooks/useLaunchData';
 import { useLocationRequest } from '@/hooks/useLocationRequest';
 
 import { AccessPlan } from './AccessPlan';
-import { SectionHeading } from '../SectionHeading';
 import { TabPage } from '../TabPage';
 
 export function AccessTab({ site }: { site: Site }): ReactElement {

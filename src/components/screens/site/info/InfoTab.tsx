@@ -7,6 +7,7 @@ import { Card } from '@/components/layout/Card';
 import { IconParagraph } from '@/components/layout/IconParagraph';
 import { Skeleton, SkeletonBlock } from '@/components/states/Skeleton';
 import { AppText } from '@/components/text/AppText';
+import { SectionHeading } from '@/components/text/SectionHeading';
 import { listActiveAlerts, listUpcomingAlerts } from '@/domain/alerts';
 import { listSiteAlerts } from '@/domain/assessment';
 import { areAlertsCurrent } from '@/domain/rating';
@@ -15,7 +16,6 @@ import { useIsOffline } from '@/hooks/useLaunchData';
 import { useNow } from '@/hooks/useNow';
 
 import { PhotoGallery } from './PhotoGallery';
-import { SectionHeading } from '../SectionHeading';
 import { TabPage } from '../TabPage';
 
 export function InfoTab({ site }: { site: Site }): ReactElement {

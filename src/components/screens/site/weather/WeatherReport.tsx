@@ -8,12 +8,12 @@ import type { WeatherSnapshot } from '@/api/types';
 import { Card } from '@/components/layout/Card';
 import { AppText } from '@/components/text/AppText';
 import { IconText } from '@/components/text/IconText';
+import { SectionHeading } from '@/components/text/SectionHeading';
 import { SPACING } from '@/constants/layout';
 import { useNow } from '@/hooks/useNow';
 
 import { CurrentWeather } from './CurrentWeather';
 import { ForecastRow } from './ForecastRow';
-import { SectionHeading } from '../SectionHeading';
 
 export function WeatherReport({ weather }: { weather: WeatherSnapshot }): ReactElement {
   const { t } = useTranslation();

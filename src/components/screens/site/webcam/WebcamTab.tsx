@@ -8,6 +8,7 @@ import { Card } from '@/components/layout/Card';
 import { EmptyState } from '@/components/states/EmptyState';
 import { Skeleton, SkeletonBlock } from '@/components/states/Skeleton';
 import { IconText } from '@/components/text/IconText';
+import { SectionHeading } from '@/components/text/SectionHeading';
 import { SPACING } from '@/constants/layout';
 import { listSiteReadings } from '@/domain/assessment';
 import { MINUTE_MS } from '@/domain/time';
@@ -19,7 +20,6 @@ import { webcamCache } from '@/stores/siteCache/siteCaches';
 import { WEBCAM_ASPECT_RATIO, WebcamImage } from './WebcamImage';
 import { CaptureAge } from '../CaptureAge';
 import { LatestReadings } from '../LatestReadings';
-import { SectionHeading } from '../SectionHeading';
 import { TabPage } from '../TabPage';
 import { useSiteLayout } from '../useSiteLayout';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/text/AppText';
+import { AppText } from './AppText';
 
 export function SectionHeading({ children }: { children: string }): ReactElement {
   return (
