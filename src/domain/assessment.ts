@@ -90,7 +90,11 @@ export function isPracticableNow({ result, warnings }: SiteAssessment): boolean 
   return result.rating === 'GOOD' && warnings.length === 0;
 }
 
-function findReading(site: Site, measure: Measure, index: ConditionsIndex): LatestReading | null {
+export function findReading(
+  site: Site,
+  measure: Measure,
+  index: ConditionsIndex,
+): LatestReading | null {
   const gaugeId = getGaugeId(site, measure);
   if (gaugeId === null) return null;
   return index.readingsByGaugeId.get(gaugeId)?.find((item) => item.measure === measure) ?? null;

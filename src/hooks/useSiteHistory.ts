@@ -1,5 +1,5 @@
 import type { Measure, Site } from '@/api/types';
-import { getGaugeId, listSiteReadings } from '@/domain/assessment';
+import { findReading, getGaugeId } from '@/domain/assessment';
 import {
   convertToPoint,
   PERIOD_DURATIONS_MS,
@@ -57,10 +57,9 @@ function usePeriodPoints(
   period: HistoryPeriod,
 ): HistoryPoint[] | null {
   const now = useNow();
-  const readings = listSiteReadings(site, useConditionsIndex());
+  const latestReading = findReading(site, measure, useConditionsIndex());
   if (history === null) return null;
 
-  const latestReading = readings.find((reading) => reading.measure === measure);
   const points = latestReading
     ? upsertPoint(history[measure], convertToPoint(latestReading))
     : history[measure];

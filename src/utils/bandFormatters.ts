@@ -18,7 +18,7 @@ export interface BandFormatters {
 
 export function createBandFormatters(
   t: TFunction,
-  { formatNumber, formatValue, formatQuantity }: NumberFormatters,
+  { formatValue, formatQuantity }: NumberFormatters,
 ): BandFormatters {
   return {
     formatBandLabel(band) {

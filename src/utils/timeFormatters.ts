@@ -30,9 +30,9 @@ export function createTimeFormatters(t: TFunction): TimeFormatters {
   const nearDayFormat = new Intl.DateTimeFormat(locale, { ...dayOptions, weekday: 'short' });
   const distantDayFormat = new Intl.DateTimeFormat(locale, { ...dayOptions, year: 'numeric' });
   const tickFormats: Record<HistoryPeriod, Intl.DateTimeFormat> = {
-    '24h': new Intl.DateTimeFormat(locale, { hour: '2-digit', minute: '2-digit' }),
+    '24h': timeFormat,
     '7d': new Intl.DateTimeFormat(locale, { weekday: 'short', day: 'numeric' }),
-    '30d': new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short' }),
+    '30d': new Intl.DateTimeFormat(locale, dayOptions),
   };
 
   function formatTime(time: number): string {

@@ -1,5 +1,7 @@
 import * as Location from 'expo-location';
 
+import { waitForDuration } from '@/utils/waitForDuration';
+
 import {
   LOCATION_TIMEOUT_MS,
   MAX_POSITION_AGE_MS,
@@ -27,9 +29,7 @@ async function requestPosition(): Promise<LocationResult> {
   if (!granted) return { status: 'DENIED' };
 
   // expo-location has no timeout option.
-  const timeout = new Promise<LocationResult>((resolve) => {
-    setTimeout(() => resolve(TIMED_OUT), LOCATION_TIMEOUT_MS);
-  });
+  const timeout = waitForDuration(LOCATION_TIMEOUT_MS).then(() => TIMED_OUT);
   return Promise.race([readPosition(), timeout]);
 }
 

@@ -10,6 +10,7 @@ from limni.admin.labels import get_label
 from limni.admin.permissions import build_changeable_condition
 from limni.admin.uploads.pending import ImportArguments
 from limni.extensions import db
+from limni.ingestion.limits import MAX_FILE_BYTES, MAX_ROW_COUNT, MEGABYTE
 from limni.ingestion.units import SourceUnit
 from limni.readings.models import Gauge, Measure
 
@@ -63,5 +64,6 @@ class UploadForm(ImportOptionsForm):
     file = FileField(
         "Readings file",
         [FileRequired("Choose a file.")],
-        description="CSV or XLSX, up to 20 MB and 500,000 rows.",
+        description=f"CSV or XLSX, up to {MAX_FILE_BYTES // MEGABYTE} MB "
+        f"and {MAX_ROW_COUNT:,} rows.",
     )

@@ -3,6 +3,7 @@ import { unzipSync } from 'fflate';
 
 import { BASEMAP } from '@/constants/basemap';
 import type { Palette } from '@/constants/colors/palette';
+import { waitForDuration } from '@/utils/waitForDuration';
 
 import { loadAssetFile } from '../loadAssetFile';
 
@@ -51,7 +52,7 @@ async function writeTiles(scheme: Scheme): Promise<void> {
 
   const directory = getTileDirectory(scheme);
   for (const [index, [name, content]] of Object.entries(entries).entries()) {
-    if (index % TILES_PER_BATCH === 0) await new Promise((resolve) => setTimeout(resolve));
+    if (index % TILES_PER_BATCH === 0) await waitForDuration(0);
     const tileFile = new File(directory, name.slice(prefix.length, -'.jpg'.length));
     tileFile.create({ intermediates: true, overwrite: true });
     tileFile.write(content);
